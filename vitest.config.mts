@@ -1,0 +1,16 @@
+import { fileURLToPath } from 'node:url';
+import { defineConfig } from 'vitest/config';
+
+const folder = (path: string) => fileURLToPath(new URL(path, import.meta.url));
+
+export default defineConfig({
+  resolve: { alias: { '@domain': folder('domain'), '@server': folder('functions/src'), '@': folder('src') } },
+  test: {
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
+    projects: [
+      { extends: true, test: { name: 'unit', include: ['{domain,functions,dev,scripts,test/static}/**/*.test.ts'] } },
+      { extends: true, test: { name: 'emulator', include: ['test/{rules,functions,contracts}/**/*.test.ts'] } },
+    ],
+  },
+});
