@@ -1,0 +1,103 @@
+import { isRightToLeft } from './bidi';
+import { fontChooser } from './faces';
+import { breakIntoLines, type Run } from './lines';
+
+export interface TextStyle {
+  size: number;
+  color: string;
+  bold?: boolean;
+}
+
+export interface Column {
+  left: number;
+  width: number;
+  align?: 'right';
+}
+
+export interface Cell {
+  text: string;
+  style: TextStyle;
+  column: Column;
+}
+
+const LINE_SPACING = 1.5;
+const BASELINE = 1.1;
+/** Their glyphs are split or drawn out of spelling order, so copying them needs the spelling alongside. */
+const REORDERED_SCRIPT = /[\p{Script=Devanagari}\p{Script=Thai}]/u;
+
+/** Unless it is given a list of features, pdfkit shapes word by word and lines the words up left to right. */
+const shapingOf = ({ level }: Run): PDFKit.Mixins.TextOptions =>
+  isRightToLeft(level) ? { features: [] } : {};
+
+/** Writes rows of text down a document. pdfkit's own wrapping knows one font and one direction at a time. */
+export class Typesetter {
+  private y: number;
+
+  constructor(
+    private readonly pdf: PDFKit.PDFDocument,
+    private readonly fonts: { fontsDir: string; language: string },
+  ) {
+    this.y = pdf.page.margins.top;
+  }
+
+  /** Writes the cells side by side and moves below the tallest, going on to a new page where needed. */
+  row(...cells: Cell[]): void {
+    const size = Math.max(...cells.map(({ style }) => style.size));
+    const wrapped = cells.map((cell) => ({ cell, lines: this.linesOf(cell) }));
+    const lineCount = Math.max(...wrapped.map(({ lines }) => lines.length));
+    for (let index = 0; index < lineCount; index++) {
+      if (this.y + size > this.pdf.page.maxY()) this.y = this.pdf.addPage().page.margins.top;
+      for (const { cell, lines } of wrapped) this.draw(lines[index] ?? [], cell, this.y + size * BASELINE);
+      this.y += size * LINE_SPACING;
+    }
+  }
+
+  space(height: number): void {
+    this.y += height;
+  }
+
+  rule({ left, width }: Column, { weight, color }: { weight: number; color: string }): void {
+    this.pdf
+      .moveTo(left, this.y)
+      .lineTo(left + width, this.y)
+      .lineWidth(weight)
+      .stroke(color);
+  }
+
+  /** Writes the cell at the foot of the page, or after the text above if that reaches further. */
+  footer(cell: Cell): void {
+    const height = this.linesOf(cell).length * cell.style.size * LINE_SPACING;
+    this.y = Math.max(this.y, this.pdf.page.maxY() - height);
+    this.row(cell);
+  }
+
+  private linesOf({ text, style, column }: Cell): Run[][] {
+    const fontFor = fontChooser(text, { ...this.fonts, bold: style.bold ?? false });
+    return breakIntoLines(text, fontFor, (runs) => this.widthOf(runs, style) <= column.width);
+  }
+
+  private withFontOf({ font }: Run, { size }: TextStyle): PDFKit.PDFDocument {
+    // pdfkit takes a font that fontkit has parsed, which its type definitions don't mention.
+    return this.pdf.font(font as unknown as PDFKit.Mixins.PDFFontSource, size);
+  }
+
+  private widthOf(runs: Run[], style: TextStyle): number {
+    return runs.reduce(
+      (sum, run) => sum + this.withFontOf(run, style).widthOfString(run.text, shapingOf(run)),
+      0,
+    );
+  }
+
+  private draw(runs: Run[], { style, column }: Cell, baseline: number): void {
+    let x = column.left + (column.align === 'right' ? column.width - this.widthOf(runs, style) : 0);
+    for (const run of runs) {
+      const needsSpelling = REORDERED_SCRIPT.test(run.text);
+      if (needsSpelling) this.pdf.markContent('Span', { actual: run.text });
+      this.withFontOf(run, style)
+        .fillColor(style.color)
+        .text(run.text, x, baseline, { ...shapingOf(run), lineBreak: false, baseline: 'alphabetic' });
+      if (needsSpelling) this.pdf.endMarkedContent();
+      x += this.widthOf([run], style);
+    }
+  }
+}
