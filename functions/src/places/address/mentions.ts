@@ -1,0 +1,46 @@
+import { NameType, type Area } from '../asset';
+import type { Atlas } from '../atlas';
+import type { Match } from '../nameIndex';
+import { isNumber, isUnspaced, type Span, type Token } from './tokens';
+import { FILLER_WORDS } from './vocabulary';
+
+/** Words of an address that are the name of some town, region or country. */
+export interface Mention extends Span {
+  key: string;
+  towns: Match[];
+  areas: Area[];
+}
+
+const MAX_NAME_TOKENS = 8;
+const MAX_NAMESAKES = 300;
+
+/** Whether a token could be all or part of a town's name, unlike a number, an initial or "floor". */
+export const isTelling = (token: Token): boolean =>
+  !isNumber(token) && !FILLER_WORDS.has(token.word) && (token.word.length > 2 || isUnspaced(token));
+
+export function findMentions({ names, places, areas }: Atlas, tokens: Token[]): Mention[] {
+  const townsNamed = (key: string) =>
+    names
+      .best(names.named(key), MAX_NAMESAKES)
+      .filter(({ id, nameType }) => nameType < NameType.fragment && !places.is(id, 'country'));
+
+  return tokens.flatMap((first, from) => {
+    const mentions: Mention[] = [];
+    let key = '';
+    let telling = false;
+    for (const [offset, token] of tokens.slice(from, from + MAX_NAME_TOKENS).entries()) {
+      if (token.part !== first.part || isNumber(token)) break;
+      key += token.word;
+      telling ||= isTelling(token) || (offset > 0 && !FILLER_WORDS.has(token.word) && key.length > 3);
+      const towns = telling && key.length > 1 ? townsNamed(key) : [];
+      mentions.push({ from, to: from + offset + 1, key, towns, areas: areas.get(key) ?? [] });
+    }
+    return mentions.filter((mention) => mention.towns.length + mention.areas.length > 0);
+  });
+}
+
+/** Leaves out names inside longer ones: the York of New York, the 京都 of 東京都. */
+export const longestMentions = (mentions: Mention[]): Mention[] =>
+  mentions.filter(
+    (inner) => !mentions.some((outer) => outer !== inner && outer.from <= inner.from && inner.to <= outer.to),
+  );

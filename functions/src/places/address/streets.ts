@@ -1,0 +1,74 @@
+import { NameType } from '../asset';
+import { isTelling, type Mention } from './mentions';
+import { beside, covers, isNumber, isPostcode, type Span, type Token } from './tokens';
+import { isJoinedStreet, LINKING_WORDS, STREET_CLOSERS, STREET_OPENERS, STREET_OR_SAINT } from './vocabulary';
+
+export interface Street extends Span {
+  /** Nothing shows where its name ends, so it may go on beyond the span: "3 Rue Victor Hugo Lyon". */
+  openEnded?: boolean;
+}
+
+/** The words around a token, as far as the nearest numbers or the edges of its part. */
+function runAround(tokens: Token[], at: number): Span {
+  const reach = (step: -1 | 1) => {
+    let end = at;
+    while (beside(tokens, end, step)?.digits === 0) end += step;
+    return end;
+  };
+  return { from: reach(-1), to: reach(1) + 1 };
+}
+
+const isHouseNumber = (token?: Token): boolean => isNumber(token) && !isPostcode(token);
+
+/** Whether a street word belongs to a town's name here: "Bury St Edmunds", "Federal Way", "Niigata". */
+const isInTownName = (tokens: Token[], mentions: Mention[], at: number): boolean =>
+  mentions.some((mention) => {
+    const { from, to, towns } = mention;
+    if (!covers(mention, at) || towns.every(({ nameType }) => nameType !== NameType.own)) return false;
+    const neighbours = [beside(tokens, from, -1), beside(tokens, to - 1, 1)];
+    if (to - from > 1) return from < at && !neighbours.some(isHouseNumber);
+    return neighbours.every((token) => !token || isPostcode(token));
+  });
+
+function streetOpenedAt(tokens: Token[], mentions: Mention[], at: number): Street {
+  const { to } = runAround(tokens, at);
+  const mayBeTown = (token: Token, position: number) =>
+    isTelling(token) &&
+    !mentions.some((mention) => covers(mention, position) && mention.areas.some(({ region }) => !region));
+  const townIsElsewhere = tokens.some((token, position) => position >= to && mayBeTown(token, position));
+  if (townIsElsewhere || isHouseNumber(beside(tokens, to - 1, 1))) return { from: at, to };
+
+  const firstName = tokens.findIndex(({ word }, position) => position > at && !LINKING_WORDS.has(word));
+  return { from: at, to: firstName < 0 ? to : Math.min(to, firstName + 1), openEnded: true };
+}
+
+function streetClosedAt(tokens: Token[], at: number): Street {
+  const { from } = runAround(tokens, at);
+  // With nothing but numbers after it, the town may come first: "München Berliner Str. 5".
+  const mayFollowTown = !isHouseNumber(beside(tokens, from, -1)) && !tokens.slice(at + 1).some(isTelling);
+  return { from: mayFollowTown ? Math.max(from, at - 1) : from, to: at + 1 };
+}
+
+/** The stretches of an address that a word such as "road" or "rue" marks as the name of a street. */
+export function findStreets(tokens: Token[], mentions: Mention[]): Street[] {
+  const streets: Street[] = [];
+  for (const [at, { word }] of tokens.entries()) {
+    const before = beside(tokens, at, -1);
+    const after = beside(tokens, at, 1);
+    const followsName =
+      !!before && /\D\D/.test(before.word) && !streets.some((street) => covers(street, at - 1));
+    const isSaint =
+      word === STREET_OR_SAINT &&
+      streets.length > 0 &&
+      mentions.some(({ from, to }) => from === at && to > at + 1);
+    const closes = STREET_CLOSERS.has(word) && followsName && !isSaint;
+    const opens = STREET_OPENERS.has(word) && !!after && (!closes || LINKING_WORDS.has(after.word));
+    const joined = isJoinedStreet(word) && !mentions.some((mention) => covers(mention, at));
+
+    if (joined) streets.push({ from: at, to: at + 1 });
+    if (!(opens || closes) || isInTownName(tokens, mentions, at)) continue;
+    if (closes) streets.push(streetClosedAt(tokens, at));
+    if (opens) streets.push(streetOpenedAt(tokens, mentions, at));
+  }
+  return streets;
+}
