@@ -14,7 +14,15 @@ const ALIASES: Record<string, string[]> = {
   AE: ['VAE'],
   BA: ['Bosnia'],
   CH: ['Svizzera'],
-  GB: ['Großbritannien', 'Gran Bretaña', 'Grande-Bretagne'],
+  GB: [
+    'Großbritannien',
+    'Gran Bretaña',
+    'Grande-Bretagne',
+    'England',
+    'Scotland',
+    'Wales',
+    'Northern Ireland',
+  ],
   KR: ['Korea', '한국'],
   NL: ['The Netherlands', 'Holanda', 'Hollande'],
   NZ: ['Aotearoa'],
@@ -23,7 +31,7 @@ const ALIASES: Record<string, string[]> = {
 };
 
 /** Makes up for the points that towns get for their fame. */
-const COUNTRY_POINTS = 15;
+const COUNTRY_POINTS = 12;
 const MIN_RANKING_POPULATION = 1_000_000;
 
 /** The English name comes first. */

@@ -9,7 +9,15 @@ type Destination = Pick<Entry, 'name' | 'countryCode' | 'lat' | 'lng' | 'radiusK
 /** However few people live there, a destination ranks with a city of this size. */
 const MIN_RANKING_POPULATION = 300_000;
 
-function toEntry(destination: Destination, inside: Entry[], twin: Entry | undefined): Entry {
+/** A destination without a town of its own takes the region of one this near. */
+const REGION_REACH_KM = 20;
+
+function toEntry(
+  destination: Destination,
+  inside: Entry[],
+  regionCode: string,
+  twin: Entry | undefined,
+): Entry {
   const { name, countryCode, lat, lng, radiusKm } = destination;
   const keys = keysFor([name]);
   addFragments(keys, name);
@@ -19,7 +27,7 @@ function toEntry(destination: Destination, inside: Entry[], twin: Entry | undefi
     twin?.importance ?? 0,
     sizePoints(Math.max(population, MIN_RANKING_POPULATION)),
   );
-  const regionCode = (twin ?? inside[0])?.regionCode ?? '';
+
   return {
     name,
     type: 'destination',
@@ -39,15 +47,20 @@ export function withDestinations(towns: Entry[], destinations: Destination[]): E
   const twins = new Set<Entry | undefined>();
   const entries = destinations.map((destination) => {
     const away = (town: Entry) => distanceKm(town, destination);
-    const inside = towns
-      .filter((town) => town.countryCode === destination.countryCode && away(town) <= destination.radiusKm)
+    const nearby = towns
+      .filter(
+        (town) =>
+          town.countryCode === destination.countryCode &&
+          away(town) <= destination.radiusKm + REGION_REACH_KM,
+      )
       .sort((a, b) => away(a) - away(b));
+    const inside = nearby.filter((town) => away(town) <= destination.radiusKm);
     const key = toKey(destination.name);
     const [twin] = inside
       .filter(({ keys }) => (keys.get(key) ?? Infinity) < NameType.fragment)
       .sort((a, b) => b.importance - a.importance);
     twins.add(twin);
-    return toEntry(destination, inside, twin);
+    return toEntry(destination, inside, (twin ?? nearby[0])?.regionCode ?? '', twin);
   });
   return [...entries, ...towns.filter((town) => !twins.has(town))];
 }

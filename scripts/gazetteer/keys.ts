@@ -15,10 +15,11 @@ const TRANSLITERATION = /^[a-z][^A-Z]*$/;
 const LATIN = /^[a-z0-9]/;
 /** What people leave off: "Frankfurt am Main", "Halle (Saale)", "Nara-shi", "箱根町". */
 const OPTIONAL_ENDING =
-  /\s*[(/].*|[ -](am|an der|im|ob der|bei|upon|on|sur|de la|de los)[ -].*|[ -](shi|ku|machi|chō|si|city)$|(?<=..)[市区町村]$/i;
+  /\s*[(/].*|[ -](am|an der|im|ob der|bei|upon|on|sur|de la|de los)[ -].*|[ -](shi|ku|machi|chō|si)$|(?<=..)[市区町村]$/i;
 
 const STEM_LENGTH = 3;
 const MIN_SPELLINGS_OF_COMMON_NAME = 4;
+const MAX_WORDS_OF_COMMON_NAME = 2;
 const MIN_FRAGMENT_LENGTH = 4;
 
 export function addKey(keys: Keys, key: string, nameType: number): void {
@@ -40,7 +41,7 @@ function addName(keys: Keys, name: string, nameType: number): void {
 
 /**
  * GeoNames does not say which other names are in use. A real one (Cologne) comes with many spellings that
- * start alike (Colonia, Colònia), while a nickname or a Roman name stands nearly alone.
+ * start alike (Colonia, Colònia), while a nickname stands nearly alone and a ceremonial name is long.
  */
 export function keysFor(ownNames: string[], otherNames: string[] = []): Keys {
   const keys: Keys = new Map();
@@ -50,13 +51,14 @@ export function keysFor(ownNames: string[], otherNames: string[] = []): Keys {
   const others = otherNames
     .filter((name) => !TRANSLITERATION.test(name) && !ownNames.includes(name))
     .map((name) => ({ name, stem: toKey(name).slice(0, STEM_LENGTH) }));
-  const isCommon = (stem: string) =>
+  const isCommon = (name: string, stem: string) =>
     !LATIN.test(stem) ||
     ownKeys.some((key) => key.startsWith(stem)) ||
-    others.filter((other) => other.stem === stem).length >= MIN_SPELLINGS_OF_COMMON_NAME;
+    (name.split(' ').length <= MAX_WORDS_OF_COMMON_NAME &&
+      others.filter((other) => other.stem === stem).length >= MIN_SPELLINGS_OF_COMMON_NAME);
   for (const { name, stem } of others) {
     if (AIRPORT_CODE.test(name)) addName(keys, name, NameType.code);
-    else addName(keys, name, isCommon(stem) ? NameType.common : NameType.rare);
+    else addName(keys, name, isCommon(name, stem) ? NameType.common : NameType.rare);
   }
   return keys;
 }

@@ -31,17 +31,24 @@ function scoreTreeOf(scores: number[]): Uint8Array {
   return tree;
 }
 
+/** Sorting many small piles, one for each first two bytes, is faster than sorting all the rows. */
+function sortedByBytes<Row extends { bytes: string }>(rows: Row[]): Row[] {
+  const piles: Row[][] = [];
+  for (const row of rows) (piles[(row.bytes.charCodeAt(0) << 8) | row.bytes.charCodeAt(1)] ??= []).push(row);
+  return piles.flatMap((pile) => pile.sort((a, b) => (a.bytes < b.bytes ? -1 : Number(a.bytes !== b.bytes))));
+}
+
 function nameColumns(places: Entry[]) {
-  const rows = places.flatMap((place, id) =>
+  const unsorted = places.flatMap((place, id) =>
     [...place.keys].map(([key, nameType]) => ({
       // With one character for each UTF-8 byte, strings sort in the order that the index is searched in.
-      bytes: Buffer.from(key).toString('latin1'),
+      bytes: Buffer.byteLength(key) === key.length ? key : Buffer.from(key).toString('latin1'),
       id,
       nameType,
       score: scoreOf(place, nameType),
     })),
   );
-  rows.sort((a, b) => (a.bytes < b.bytes ? -1 : Number(a.bytes !== b.bytes)));
+  const rows = sortedByBytes(unsorted);
   const [keyStart, keyText] = packTexts(
     rows.map(({ bytes }) => bytes),
     'latin1',

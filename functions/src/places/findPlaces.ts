@@ -1,7 +1,7 @@
 import type { Place } from '@domain/search/places';
 import { NameType, type Area } from './asset';
 import type { Atlas } from './atlas';
-import { rankedIds, type Match } from './nameIndex';
+import { LIKELY_NAMESAKES, MAX_NAMESAKES, rankedIds, type Match } from './nameIndex';
 import { corrections } from './typos';
 import { toWords } from './words';
 
@@ -10,12 +10,11 @@ const MAX_TEXT_LENGTH = 200;
 
 /** A place can match under many names, so it takes several times the rows to fill the list. */
 const PREFIX_ROWS = 64;
-const NAMESAKE_ROWS = 300;
+const ROWS_PER_GUESS = 8;
 
 const WHOLE_NAME_POINTS_PER_BYTE = 9;
 const MAX_WHOLE_NAME_POINTS = 36;
 const NEIGHBOUR_PENALTY = 10;
-const SURROUNDING_PLACES = 3;
 
 /**
  * Three letters are more likely the start of Berlin than all of some village, while a longer name is
@@ -24,12 +23,12 @@ const SURROUNDING_PLACES = 3;
 const wholeNamePoints = (key: string): number =>
   Math.min(MAX_WHOLE_NAME_POINTS, Math.max(0, Buffer.byteLength(key) - 2) * WHOLE_NAME_POINTS_PER_BYTE);
 
-function byName({ names }: Atlas, key: string, namesakes = MAX_RESULTS): Match[] {
-  const points = wholeNamePoints(key);
-  const whole = names
-    .best(names.named(key), namesakes)
-    .map((match) => ({ ...match, score: match.score + points }));
-  const begun = names.best(names.startingWith(key), PREFIX_ROWS);
+const rescored = (matches: Match[], points: number): Match[] =>
+  matches.map((match) => ({ ...match, score: match.score + points }));
+
+function byName({ names }: Atlas, key: string, wholeRows = MAX_RESULTS, prefixRows = PREFIX_ROWS): Match[] {
+  const whole = rescored(names.best(names.named(key), wholeRows), wholeNamePoints(key));
+  const begun = names.best(names.startingWith(key), prefixRows);
   return [...whole, ...begun.filter(({ nameType }) => nameType !== NameType.code)];
 }
 
@@ -46,42 +45,50 @@ const spells = (text: string, areas: Area[]): boolean =>
     return area.names.some(fits) || area.codes.some(fits);
   });
 
-/** Places called `key` in the region or country, or by the larger place, that the qualifier names. */
-function byQualifiedName(atlas: Atlas, key: string, qualifier: string[]): Match[] {
-  const { names, places } = atlas;
-  const namesakes = byName(atlas, key, NAMESAKE_ROWS).filter(({ id }) => !places.is(id, 'country'));
-  if (namesakes.length === 0) return [];
+/** The matches that lie in the region or country, or by the larger place, that the qualifier names. */
+function qualified({ names, places }: Atlas, matches: Match[], qualifier: string[]): Match[] {
+  if (matches.length === 0 || qualifier.length === 0) return matches;
 
   const text = qualifier.join('');
   const larger = qualifier.flatMap((_, last) => {
     const name = qualifier.slice(0, last + 1).join('');
     const rest = text.slice(name.length);
     const rows = rest ? names.named(name) : names.startingWith(name);
-    return names.best(rows, SURROUNDING_PLACES).filter(({ id }) => spells(rest, places.areas(id)));
+    return names.best(rows, LIKELY_NAMESAKES).filter(({ id }) => spells(rest, places.areas(id)));
   });
-  return namesakes.flatMap((match) => {
+  return matches.flatMap((match) => {
+    if (places.is(match.id, 'country')) return [];
     if (spells(text, places.areas(match.id))) return [match];
-    const isNeighbour = larger.some(({ id }) => places.surrounds(id, match.id));
-    return isNeighbour ? [{ ...match, score: match.score - NEIGHBOUR_PENALTY }] : [];
+    return larger.some(({ id }) => places.surrounds(id, match.id))
+      ? rescored([match], -NEIGHBOUR_PENALTY)
+      : [];
   });
+}
+
+/** A match on a rare name looks like a mistake (Dayton for "venice"), so it must be the best to be shown. */
+function withoutObscure(matches: Match[]): Match[] {
+  const bestScore = matches.reduce((best, { score }) => Math.max(best, score), -Infinity);
+  return matches.filter(({ nameType, score }) => nameType !== NameType.rare || score === bestScore);
 }
 
 export function findPlaces(atlas: Atlas, text: string): Place[] {
   const typed = text.slice(0, MAX_TEXT_LENGTH);
   const words = toWords(typed);
-  const key = words.join('');
-  if (!key) return [];
+  if (words.length === 0) return [];
 
-  const matches = byName(atlas, key);
-  const wordsBeforeComma = toWords(typed.replace(/,.*/s, '')).length;
+  const keyOfFirst = (count: number) => words.slice(0, count).join('');
+  const comma = toWords(typed.replace(/,.*/s, '')).length;
+  const matches = byName(atlas, keyOfFirst(words.length));
   for (let split = 1; split < words.length; split++) {
+    const found = qualified(atlas, byName(atlas, keyOfFirst(split), MAX_NAMESAKES), words.slice(split));
     // Without a comma, "san fr" is San Francisco before it is anything in France.
-    const doubt = split === wordsBeforeComma ? 0 : MAX_WHOLE_NAME_POINTS;
-    for (const match of byQualifiedName(atlas, words.slice(0, split).join(''), words.slice(split))) {
-      matches.push({ ...match, score: match.score - doubt });
-    }
+    matches.push(...rescored(found, split === comma ? 0 : -MAX_WHOLE_NAME_POINTS));
   }
-  const found =
-    matches.length > 0 ? matches : corrections(atlas.names, key).flatMap((guess) => byName(atlas, guess));
-  return atlas.places.distinct(rankedIds(found), MAX_RESULTS);
+  if (matches.length === 0) {
+    const guesses = corrections(atlas.names, keyOfFirst(comma)).flatMap((guess) =>
+      byName(atlas, guess, ROWS_PER_GUESS, ROWS_PER_GUESS),
+    );
+    matches.push(...qualified(atlas, guesses, words.slice(comma)));
+  }
+  return atlas.places.distinct(rankedIds(withoutObscure(matches)), MAX_RESULTS);
 }

@@ -10,10 +10,17 @@ export interface Match {
 /** Rows of the index, from the first up to but without the last. */
 export type Rows = readonly [from: number, to: number];
 
+/** Enough rows for every San Antonio and Springfield that anyone would mean. */
+export const MAX_NAMESAKES = 300;
+
+/** A name given to locate another place means one of its best-known bearers. */
+export const LIKELY_NAMESAKES = 3;
+
 export const isEmpty = ([from, to]: Rows): boolean => from === to;
 
-export const rankedIds = (matches: Pick<Match, 'id' | 'score'>[]): number[] =>
-  [...matches].sort((a, b) => b.score - a.score || a.id - b.id).map(({ id }) => id);
+export const rankedIds = (matches: Pick<Match, 'id' | 'score'>[]): number[] => [
+  ...new Set([...matches].sort((a, b) => b.score - a.score || a.id - b.id).map(({ id }) => id)),
+];
 
 /** Where a row's key sorts in relation to the key sought. */
 const Order = { before: 0, equal: 1, longer: 2, after: 3 } as const;

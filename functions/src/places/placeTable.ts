@@ -69,7 +69,7 @@ export class PlaceTable {
   /** The first `limit` places that a reader can tell apart in a list. */
   distinct(ids: number[], limit: number): Place[] {
     const places = new Map<string, Place>();
-    for (const id of new Set(ids)) {
+    for (const id of ids) {
       if (places.size === limit) break;
       const place = this.place(id);
       const caption = [place.name, place.region, place.countryCode].join();

@@ -1,7 +1,7 @@
 import { NameType, type Area } from '../asset';
 import type { Atlas } from '../atlas';
-import type { Match } from '../nameIndex';
-import { isNumber, isUnspaced, type Span, type Token } from './tokens';
+import { MAX_NAMESAKES, type Match } from '../nameIndex';
+import { beside, isNumber, isUnspaced, type Span, type Token } from './tokens';
 import { FILLER_WORDS } from './vocabulary';
 
 /** Words of an address that are the name of some town, region or country. */
@@ -12,7 +12,6 @@ export interface Mention extends Span {
 }
 
 const MAX_NAME_TOKENS = 8;
-const MAX_NAMESAKES = 300;
 
 /** Whether a token could be all or part of a town's name, unlike a number, an initial or "floor". */
 export const isTelling = (token: Token): boolean =>
@@ -44,3 +43,14 @@ export const longestMentions = (mentions: Mention[]): Mention[] =>
   mentions.filter(
     (inner) => !mentions.some((outer) => outer !== inner && outer.from <= inner.from && inner.to <= outer.to),
   );
+
+/** A region's code is followed by a number or a country at most. In "1012 NY Amsterdam" it is no code. */
+export function isStrayCode(
+  tokens: Token[],
+  mentions: Mention[],
+  { key, to, towns, areas }: Mention,
+): boolean {
+  if (towns.length > 0 || areas.some(({ names }) => names.includes(key))) return false;
+  const isBeforeWord = beside(tokens, to - 1, 1)?.digits === 0;
+  return isBeforeWord && !mentions.some((next) => next.from === to && next.areas.length > 0);
+}

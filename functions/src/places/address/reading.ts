@@ -1,5 +1,5 @@
 import { NameType } from '../asset';
-import type { Match } from '../nameIndex';
+import { LIKELY_NAMESAKES, type Match } from '../nameIndex';
 import type { PlaceTable } from '../placeTable';
 import { isTelling, type Mention } from './mentions';
 import type { Street } from './streets';
@@ -17,6 +17,8 @@ const WELL_KNOWN_SCORE = 130;
 
 const POINTS = {
   region: 70,
+  // A town's own name with its region beats any fame: "Paris, TX".
+  ownNameInRegion: 70,
   country: 50,
   surroundingTown: 40,
   postcode: 20,
@@ -24,16 +26,18 @@ const POINTS = {
   streetLike: -70,
 };
 
+const likeliest = ({ towns }: Mention): Match[] => towns.slice(0, LIKELY_NAMESAKES);
+
 /** What the rest of the address says for and against a town. */
 function weighContext(places: PlaceTable, others: Mention[], id: number) {
   const [region, country] = places.areas(id);
   const regions = others.filter(({ areas }) => areas.includes(region));
   const countries = others.filter(({ areas }) => areas.includes(country));
   const around = others.flatMap((mention) => {
-    const town = mention.towns.find((other) => places.surrounds(other.id, id));
+    const town = likeliest(mention).find((other) => places.surrounds(other.id, id));
     return town ? [{ mention, score: town.score }] : [];
   });
-  const repeats = others.filter(({ towns }) => towns.some((other) => other.id === id));
+  const repeats = others.filter((mention) => likeliest(mention).some((other) => other.id === id));
   const agreeing = [...regions, ...countries, ...repeats, ...around.map(({ mention }) => mention)];
   const namesOtherCountry = others.some(
     (mention) =>
@@ -85,7 +89,8 @@ export function scoreReading(
   const areas = mention.areas.filter(({ names }) => names.includes(mention.key));
   if (areas.length > 0 && !located) {
     const [region, country] = places.areas(town.id);
-    const isNamesake = town.nameType === NameType.own && (areas.includes(country) || wellKnown);
+    const isNamesake =
+      town.nameType === NameType.own && (areas.includes(country) || (wellKnown && !hasLooseWords));
     if (!areas.includes(region) && !isNamesake) return null;
   }
 
@@ -107,6 +112,7 @@ export function scoreReading(
     Math.max(town.score, surroundingScore) +
     (surroundingScore > 0 ? POINTS.surroundingTown : 0) +
     (inRegion ? POINTS.region : 0) +
+    (inRegion && town.nameType === NameType.own ? POINTS.ownNameInRegion : 0) +
     (inCountry ? POINTS.country : 0) +
     (byPostcode ? POINTS.postcode : 0) +
     (looseEdge ? POINTS.looseEdge : 0) +

@@ -20,6 +20,9 @@ function runAround(tokens: Token[], at: number): Span {
 
 const isHouseNumber = (token?: Token): boolean => isNumber(token) && !isPostcode(token);
 
+const startsLongName = (mentions: Mention[], at: number): boolean =>
+  mentions.some(({ from, to }) => from === at && to > at + 1);
+
 /** Whether a street word belongs to a town's name here: "Bury St Edmunds", "Federal Way", "Niigata". */
 const isInTownName = (tokens: Token[], mentions: Mention[], at: number): boolean =>
   mentions.some((mention) => {
@@ -30,23 +33,29 @@ const isInTownName = (tokens: Token[], mentions: Mention[], at: number): boolean
     return neighbours.every((token) => !token || isPostcode(token));
   });
 
+/** Whether any word from `start` on could be the town, rather than a number or the country. */
+function mayHoldTown(tokens: Token[], mentions: Mention[], start: number): boolean {
+  const countries = mentions.filter(({ areas }) => areas.some(({ region }) => !region));
+  return tokens.some(
+    (token, at) => at >= start && isTelling(token) && !countries.some((country) => covers(country, at)),
+  );
+}
+
 function streetOpenedAt(tokens: Token[], mentions: Mention[], at: number): Street {
   const { to } = runAround(tokens, at);
-  const mayBeTown = (token: Token, position: number) =>
-    isTelling(token) &&
-    !mentions.some((mention) => covers(mention, position) && mention.areas.some(({ region }) => !region));
-  const townIsElsewhere = tokens.some((token, position) => position >= to && mayBeTown(token, position));
-  if (townIsElsewhere || isHouseNumber(beside(tokens, to - 1, 1))) return { from: at, to };
+  if (mayHoldTown(tokens, mentions, to) || isHouseNumber(beside(tokens, to - 1, 1))) return { from: at, to };
 
   const firstName = tokens.findIndex(({ word }, position) => position > at && !LINKING_WORDS.has(word));
   return { from: at, to: firstName < 0 ? to : Math.min(to, firstName + 1), openEnded: true };
 }
 
-function streetClosedAt(tokens: Token[], at: number): Street {
-  const { from } = runAround(tokens, at);
-  // With nothing but numbers after it, the town may come first: "München Berliner Str. 5".
-  const mayFollowTown = !isHouseNumber(beside(tokens, from, -1)) && !tokens.slice(at + 1).some(isTelling);
-  return { from: mayFollowTown ? Math.max(from, at - 1) : from, to: at + 1 };
+/** Adds the words before a street's last ones, unless the town has to be there: "München Berliner Str. 5". */
+function streetEndingIn(tokens: Token[], mentions: Mention[], ending: Span): Street {
+  const { from } = runAround(tokens, ending.from);
+  const before = beside(tokens, from, -1);
+  if (isPostcode(before) && isHouseNumber(beside(tokens, ending.to - 1, 1))) return ending;
+  const isWholeRun = isHouseNumber(before) || mayHoldTown(tokens, mentions, ending.to);
+  return isWholeRun ? { from, to: ending.to } : ending;
 }
 
 /** The stretches of an address that a word such as "road" or "rue" marks as the name of a street. */
@@ -57,17 +66,17 @@ export function findStreets(tokens: Token[], mentions: Mention[]): Street[] {
     const after = beside(tokens, at, 1);
     const followsName =
       !!before && /\D\D/.test(before.word) && !streets.some((street) => covers(street, at - 1));
-    const isSaint =
-      word === STREET_OR_SAINT &&
-      streets.length > 0 &&
-      mentions.some(({ from, to }) => from === at && to > at + 1);
+    const isSaint = word === STREET_OR_SAINT && streets.length > 0 && startsLongName(mentions, at);
     const closes = STREET_CLOSERS.has(word) && followsName && !isSaint;
-    const opens = STREET_OPENERS.has(word) && !!after && (!closes || LINKING_WORDS.has(after.word));
+    // The name goes on in "bis avenue de Paris", but not in "Park Avenue Los Angeles".
+    const goesOn =
+      !!after && (!closes || (LINKING_WORDS.has(after.word) && !startsLongName(mentions, at + 1)));
+    const opens = STREET_OPENERS.has(word) && goesOn;
     const joined = isJoinedStreet(word) && !mentions.some((mention) => covers(mention, at));
 
-    if (joined) streets.push({ from: at, to: at + 1 });
+    if (joined) streets.push(streetEndingIn(tokens, mentions, { from: at, to: at + 1 }));
     if (!(opens || closes) || isInTownName(tokens, mentions, at)) continue;
-    if (closes) streets.push(streetClosedAt(tokens, at));
+    if (closes) streets.push(streetEndingIn(tokens, mentions, { from: at - 1, to: at + 1 }));
     if (opens) streets.push(streetOpenedAt(tokens, mentions, at));
   }
   return streets;

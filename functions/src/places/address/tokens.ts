@@ -19,6 +19,8 @@ const MIN_POSTCODE_DIGITS = 4;
 
 const PART_BREAK = /[,;|()\n\r，、،]|\s[-–—]\s/;
 const HYPHEN_IN_NUMBER = /(?<=\d)[-‐−ー](?=\d{3})/g;
+/** British addresses seldom name the country, and most of their towns have namesakes overseas. */
+const BRITISH_POSTCODE = /\b[A-Z]{1,2}\d[A-Z\d]? ?\d[A-Z]{2}\b/gi;
 const CALLE_ABBREVIATION = /\bc\/(?!o\b)/gi;
 
 /** Japanese and Chinese have no spaces, so a name may start at any character. */
@@ -42,6 +44,7 @@ export const tokenize = (address: string): Token[] =>
     .normalize('NFKC')
     .slice(0, MAX_ADDRESS_LENGTH)
     .replace(HYPHEN_IN_NUMBER, '')
+    .replace(BRITISH_POSTCODE, '$& GB,')
     .replace(CALLE_ABBREVIATION, 'calle ')
     .replace(UNSPACED_CHARACTER, '_$&_')
     .split(PART_BREAK)
