@@ -19,14 +19,17 @@ const KNOWN_PART =
 const MAX_FRUITLESS_STEPS = 3000;
 /** Windows starts its zone rules in 1601, and nothing real repeats from earlier. */
 const EARLIEST_START = Date.UTC(1600, 0);
-const STEPS_PER_WEEKDAY_SEARCH = 4;
 
-/** Whether ical.js expands the pattern both correctly and to a sane number of times. */
-function isExpandable({ freq, parts }: ICAL.Recur): boolean {
+/** Whether ical.js expands the pattern to a sane number of times, and without skipping dates. */
+function isExpandable({ freq, interval, parts }: ICAL.Recur): boolean {
+  const { BYDAY, BYMONTH, BYMONTHDAY, BYSETPOS } = parts;
+  const isWithinOneMonth = freq === 'MONTHLY' || (freq === 'YEARLY' && BYMONTH?.length === 1);
   if (freq === 'SECONDLY' || freq === 'MINUTELY') return false;
-  if (parts.BYDAY?.some((day) => /\d\d/.test(day))) return false;
-  const isWithinOneMonth = freq === 'MONTHLY' || (freq === 'YEARLY' && parts.BYMONTH?.length === 1);
-  return !parts.BYSETPOS || (isWithinOneMonth && !!parts.BYDAY && !parts.BYMONTHDAY);
+  if (freq === 'MONTHLY' && BYMONTH && (BYMONTH.length > 1 || 12 % interval !== 0)) return false;
+  if (freq === 'YEARLY' && BYMONTHDAY && !BYMONTH) return false;
+  if (BYMONTHDAY?.some((day) => day < 0) && !isWithinOneMonth) return false;
+  if (BYDAY?.some((day) => /\d\d/.test(day))) return false;
+  return !BYSETPOS || (isWithinOneMonth && !!BYDAY && !BYMONTHDAY);
 }
 
 export function readRule(property: ICAL.Property): Rule {
@@ -35,8 +38,6 @@ export function readRule(property: ICAL.Property): Rule {
   if (!Object.keys(parts).every((part) => KNOWN_PART.test(part))) refuse('calendar_too_complex');
   const pattern = ICAL.Recur.fromData(parts);
   if (!isExpandable(pattern)) refuse('calendar_too_complex');
-  // ical.js visits months in the order in which they are written.
-  pattern.parts.BYMONTH?.sort((a, b) => a - b);
   return {
     pattern,
     count: Number(count) > 0 ? Number(count) : Infinity,
@@ -58,7 +59,7 @@ export function createExpander(spend: Spend): Expand {
     if (++fruitlessSteps > MAX_FRUITLESS_STEPS) refuse('calendar_too_complex');
   };
 
-  /** A single call of `next` can search forever, so the work is counted inside its loops. */
+  /** A single call of `next` can search forever, so each of its loops is charged by its rough cost. */
   class CountingIterator extends ICAL.RecurIterator {
     override check_contracting_rules() {
       step(1);
@@ -69,8 +70,12 @@ export function createExpander(spend: Spend): Expand {
       super.increment_monthday(days);
     }
     override increment_month() {
-      step(STEPS_PER_WEEKDAY_SEARCH * (this.rule.parts.BYDAY?.length ?? 0));
+      step(1);
       super.increment_month();
+    }
+    override is_day_in_byday(day: ICAL.Time) {
+      spend((this.rule.parts.BYDAY?.length ?? 0) / 3);
+      return super.is_day_in_byday(day);
     }
     override expand_year_days(year: number) {
       step(Object.values(this.rule.parts).flat().length);
