@@ -1,5 +1,6 @@
+import { readFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
-import { openSync, type Font } from 'fontkit';
+import { create, type Font } from 'fontkit';
 import { faceSources, type FaceName } from './fonts';
 
 const HAN = /\p{Script=Han}/u;
@@ -20,7 +21,7 @@ const opened = new Map<string, Font>();
 
 function openFace(fontsDir: string, name: FaceName): Font {
   const path = join(fontsDir, basename(faceSources[name]));
-  const font = opened.get(path) ?? (openSync(path) as Font);
+  const font = opened.get(path) ?? (create(readFileSync(path)) as Font);
   opened.set(path, font);
   return font;
 }

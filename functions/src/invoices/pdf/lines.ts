@@ -1,13 +1,7 @@
 import type { Font } from 'fontkit';
 import { LineBreaker } from 'linebreak';
 import { inVisualOrder, isInRightToLeftScript, isRightToLeft, levelsOf, mirrored } from './bidi';
-
-/** Text in one font and one direction: a single letter with its accents, or several joined. */
-export interface Run {
-  text: string;
-  font: Font;
-  level: number;
-}
+import type { Run } from './runs';
 
 const DIRECTION_MARKS = /\p{Bidi_Control}/u;
 const graphemes = new Intl.Segmenter('en', { granularity: 'grapheme' });

@@ -1,6 +1,6 @@
-import { isRightToLeft } from './bidi';
 import { fontChooser } from './faces';
-import { breakIntoLines, type Run } from './lines';
+import { breakIntoLines } from './lines';
+import { drawRun, widthOfRun, type Run } from './runs';
 
 export interface TextStyle {
   size: number;
@@ -22,12 +22,6 @@ export interface Cell {
 
 const LINE_SPACING = 1.5;
 const BASELINE = 1.1;
-/** Their glyphs are split or drawn out of spelling order, so copying them needs the spelling alongside. */
-const REORDERED_SCRIPT = /[\p{Script=Devanagari}\p{Script=Thai}]/u;
-
-/** Unless it is given a list of features, pdfkit shapes word by word and lines the words up left to right. */
-const shapingOf = ({ level }: Run): PDFKit.Mixins.TextOptions =>
-  isRightToLeft(level) ? { features: [] } : {};
 
 /** Writes rows of text down a document. pdfkit's own wrapping knows one font and one direction at a time. */
 export class Typesetter {
@@ -76,27 +70,15 @@ export class Typesetter {
     return breakIntoLines(text, fontFor, (runs) => this.widthOf(runs, style) <= column.width);
   }
 
-  private withFontOf({ font }: Run, { size }: TextStyle): PDFKit.PDFDocument {
-    // pdfkit takes a font that fontkit has parsed, which its type definitions don't mention.
-    return this.pdf.font(font as unknown as PDFKit.Mixins.PDFFontSource, size);
-  }
-
-  private widthOf(runs: Run[], style: TextStyle): number {
-    return runs.reduce(
-      (sum, run) => sum + this.withFontOf(run, style).widthOfString(run.text, shapingOf(run)),
-      0,
-    );
+  private widthOf(runs: Run[], { size }: TextStyle): number {
+    return runs.reduce((sum, run) => sum + widthOfRun(this.pdf, run, size), 0);
   }
 
   private draw(runs: Run[], { style, column }: Cell, baseline: number): void {
     let x = column.left + (column.align === 'right' ? column.width - this.widthOf(runs, style) : 0);
+    this.pdf.fillColor(style.color);
     for (const run of runs) {
-      const needsSpelling = REORDERED_SCRIPT.test(run.text);
-      if (needsSpelling) this.pdf.markContent('Span', { actual: run.text });
-      this.withFontOf(run, style)
-        .fillColor(style.color)
-        .text(run.text, x, baseline, { ...shapingOf(run), lineBreak: false, baseline: 'alphabetic' });
-      if (needsSpelling) this.pdf.endMarkedContent();
+      drawRun(this.pdf, run, { x, baseline, size: style.size });
       x += this.widthOf([run], style);
     }
   }
