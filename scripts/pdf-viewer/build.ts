@@ -1,10 +1,11 @@
 import { createHash } from 'node:crypto';
 import { mkdir, writeFile } from 'node:fs/promises';
-import { dirname } from 'node:path';
+import { dirname, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { build } from 'esbuild';
 
-const pathOf = (relative: string) => fileURLToPath(new URL(relative, import.meta.url));
+const THIS_FILE = fileURLToPath(import.meta.url);
+const pathOf = (relative: string) => join(dirname(THIS_FILE), relative);
 const OUTPUT = pathOf('../../assets/generated/pdf-viewer.html');
 
 /** esbuild escapes closing script and style tags, so what it returns is safe to put in a page. */
@@ -52,4 +53,4 @@ export async function buildPdfViewer(): Promise<void> {
   await writeFile(OUTPUT, html);
 }
 
-if (process.argv[1] === fileURLToPath(import.meta.url)) void buildPdfViewer();
+if (process.argv[1] === THIS_FILE) void buildPdfViewer();
