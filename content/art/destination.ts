@@ -1,0 +1,29 @@
+import { africa } from './posters/africa';
+import { asia } from './posters/asia';
+import { easternAmerica } from './posters/easternAmerica';
+import { northernEurope } from './posters/northernEurope';
+import { oceania } from './posters/oceania';
+import { southAmerica } from './posters/southAmerica';
+import { southernEurope } from './posters/southernEurope';
+import { westernAmerica } from './posters/westernAmerica';
+import { type Art, picture } from './svg';
+
+const posters = new Map<string, () => Art>(
+  Object.entries({
+    ...africa,
+    ...asia,
+    ...easternAmerica,
+    ...northernEurope,
+    ...oceania,
+    ...southAmerica,
+    ...southernEurope,
+    ...westernAmerica,
+  }),
+);
+
+/** A destination's 1200×900 poster as SVG, with its subject central enough for square and wide crops. */
+export function drawDestination(id: string): string {
+  const draw = posters.get(id);
+  if (!draw) throw new Error(`No picture for the destination "${id}"`);
+  return picture(draw());
+}
