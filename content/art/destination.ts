@@ -1,23 +1,29 @@
 import { africa } from './posters/africa';
 import { asia } from './posters/asia';
+import { atlanticBeaches } from './posters/atlanticBeaches';
 import { easternAmerica } from './posters/easternAmerica';
+import { europeanIslands } from './posters/europeanIslands';
+import { iberia } from './posters/iberia';
 import { northernEurope } from './posters/northernEurope';
 import { oceania } from './posters/oceania';
 import { southAmerica } from './posters/southAmerica';
-import { southernEurope } from './posters/southernEurope';
 import { westernAmerica } from './posters/westernAmerica';
+import { westernEurope } from './posters/westernEurope';
 import { type Art, picture } from './svg';
 
 const posters = new Map<string, () => Art>(
   Object.entries({
     ...africa,
     ...asia,
+    ...atlanticBeaches,
     ...easternAmerica,
+    ...europeanIslands,
+    ...iberia,
     ...northernEurope,
     ...oceania,
     ...southAmerica,
-    ...southernEurope,
     ...westernAmerica,
+    ...westernEurope,
   }),
 );
 

@@ -1,5 +1,6 @@
 import { alpha, gleam, IVORY, shadow } from '../colour';
-import { boards, highRise, skyline, village } from '../parts/buildings';
+import { boards, highRise, skyline } from '../parts/buildings';
+import { village } from '../parts/houses';
 import { ground, hills, waterfront } from '../parts/land';
 import { agave, tree, treeline } from '../parts/plants';
 import { sailboat } from '../parts/props';

@@ -1,5 +1,6 @@
 import { alpha, BRASS, IRON, IVORY, LAMPLIGHT, mix, shade, shadow, tint } from '../colour';
-import { arcade, panes, rowHouse, skyline, street } from '../parts/buildings';
+import { arcade, panes, skyline } from '../parts/buildings';
+import { rowHouse, street } from '../parts/houses';
 import { beach, ground, hills, paving, peak, sea, waterfront } from '../parts/land';
 import { bough, broadLeaves, foliage, palm, treeline } from '../parts/plants';
 import { bulb, garland, paperLantern, skiff } from '../parts/props';

@@ -1,15 +1,6 @@
 import { alpha, gleam, IRON, IVORY, LAMPLIGHT, shadow } from '../colour';
-import {
-  arcade,
-  belfry,
-  dome,
-  highRise,
-  railing,
-  rowHouse,
-  sashes,
-  skyline,
-  street,
-} from '../parts/buildings';
+import { arcade, belfry, dome, highRise, railing, sashes, skyline } from '../parts/buildings';
+import { rowHouse, street } from '../parts/houses';
 import { ground, hills, paving, peak, sea, waterfront } from '../parts/land';
 import { broadLeaves, flowering, foliage, palm, tree, treeline } from '../parts/plants';
 import { cableCar, sailboat } from '../parts/props';

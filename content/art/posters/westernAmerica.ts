@@ -1,5 +1,6 @@
 import { BRASS, gleam, IRON, IVORY, shade, shadow } from '../colour';
-import { arcade, belfry, chalet, dome, glazing, skyline, thatch, village } from '../parts/buildings';
+import { arcade, belfry, dome, glazing, skyline } from '../parts/buildings';
+import { chalet, thatch, village } from '../parts/houses';
 import { beach, glitter, ground, hills, paving, peak, rock, sea } from '../parts/land';
 import { agave, flowering, foliage, forest, palm, pine, tree } from '../parts/plants';
 import { cableCar, hammock, lantern, parasol, sailboat } from '../parts/props';
