@@ -9,8 +9,14 @@ export default defineConfig({
     testTimeout: 120_000,
     hookTimeout: 120_000,
     projects: [
-      { extends: true, test: { name: 'unit', include: ['{domain,functions,dev,scripts,test/static}/**/*.test.ts'] } },
-      { extends: true, test: { name: 'emulator', include: ['test/{rules,functions,contracts}/**/*.test.ts'] } },
+      {
+        extends: true,
+        test: { name: 'unit', include: ['{content,domain,functions,dev,scripts,test/static}/**/*.test.ts'] },
+      },
+      {
+        extends: true,
+        test: { name: 'emulator', include: ['test/{rules,functions,contracts,resilience}/**/*.test.ts'] },
+      },
     ],
   },
 });

@@ -1,5 +1,3 @@
-import { TZDate } from '@date-fns/tz';
-
 /** A calendar day, `YYYY-MM-DD`. It belongs to no time zone, so it reads the same on every phone. */
 export type StayDate = string;
 /** A moment, as an ISO 8601 string in UTC. Such strings sort in time order. */
@@ -9,6 +7,12 @@ export type Instant = string;
 export interface DateRange {
   startDate: StayDate;
   endDate: StayDate;
+}
+
+/** What the calendar and the clock on the wall say at some place. */
+export interface WallClock {
+  date: StayDate;
+  hour: number;
 }
 
 export const MINUTE = 60_000;
@@ -26,20 +30,6 @@ export function isStayDate(text: string): boolean {
   if (!/^\d{4}-\d{2}-\d{2}$/.test(text)) return false;
   const day = dayNumber(text);
   return Number.isInteger(day) && dateOfDay(day) === text;
-}
-
-/** What the calendar and the clock on the wall say in a time zone. */
-export function wallClock(moment: Date, timeZone: string): { date: StayDate; hour: number } {
-  const local = new TZDate(moment.getTime(), timeZone);
-  const day = Date.UTC(local.getFullYear(), local.getMonth(), local.getDate()) / DAY;
-  return { date: dateOfDay(day), hour: local.getHours() };
-}
-
-export const todayIn = (timeZone: string, now: Date): StayDate => wallClock(now, timeZone).date;
-
-export function startOfDayIn(timeZone: string, date: StayDate): Date {
-  const day = new Date(dayNumber(date) * DAY);
-  return new Date(new TZDate(day.getUTCFullYear(), day.getUTCMonth(), day.getUTCDate(), timeZone).getTime());
 }
 
 export const overlaps = (a: DateRange, b: DateRange): boolean =>

@@ -20,7 +20,9 @@ export function distanceKm(a: Point, b: Point): number {
 export function travel(from: Point, km: number, bearing: number): Point {
   const arc = km / EARTH_RADIUS_KM;
   const start = from.lat * RADIANS;
-  const lat = Math.asin(Math.sin(start) * Math.cos(arc) + Math.cos(start) * Math.sin(arc) * Math.cos(bearing));
+  const lat = Math.asin(
+    Math.sin(start) * Math.cos(arc) + Math.cos(start) * Math.sin(arc) * Math.cos(bearing),
+  );
   const turn = Math.atan2(
     Math.sin(bearing) * Math.sin(arc) * Math.cos(start),
     Math.cos(arc) - Math.sin(start) * Math.sin(lat),

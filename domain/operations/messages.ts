@@ -1,0 +1,41 @@
+import { z } from 'zod';
+import type { Person } from '../accounts/user';
+import { limits } from '../limits';
+import type { Thread } from '../messages/thread';
+import { reportReasons, reportSubjects } from '../support/records';
+import { acts, reads, type Page } from './define';
+import { id, ofBooking, ofListing, paged, text } from './fields';
+
+export interface ThreadRow extends Pick<
+  Thread,
+  'id' | 'kind' | 'bookingId' | 'listingId' | 'title' | 'lastMessage'
+> {
+  other: Person;
+  unread: number;
+}
+
+const ofThread = z.object({ threadId: id });
+type Opened = { threadId: string };
+
+export const messageOperations = {
+  listThreads: reads('member', paged).gives<Page<ThreadRow>>(),
+  getThread: reads('member', ofThread).gives<ThreadRow & { blockedByMe: boolean; canWrite: boolean }>(),
+  openBookingThread: acts('member', 300, ofBooking).gives<Opened>(),
+  askHost: acts('member', 30, ofListing).gives<Opened>(),
+  askSupport: acts(
+    'member',
+    60,
+    z.object({ bookingId: id.nullish(), reason: z.enum(['question', 'unsafe', 'locked_out']) }),
+  ).gives<Opened>(),
+  setBlocked: acts('member', 60, ofThread.extend({ blocked: z.boolean() })).gives(),
+  report: acts(
+    'member',
+    30,
+    z.object({
+      subject: z.enum(reportSubjects),
+      subjectId: id,
+      reason: z.enum(reportReasons),
+      details: text(limits.message),
+    }),
+  ).gives(),
+};
