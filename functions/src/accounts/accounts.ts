@@ -1,0 +1,74 @@
+import { FieldValue, type Transaction } from 'firebase-admin/firestore';
+import { defaultSettings, type Language, type Person, type User } from '@domain/accounts/user';
+import { admit } from '../core/callers';
+import { stamp, type Context } from '../core/context';
+import { derivedId, randomId } from '../core/ids';
+import { need, read, readAll } from '../core/store';
+
+export const addressRef = (ctx: Context, email: string) => ctx.store.signInAddresses.doc(derivedId(email));
+
+export const accountIdOf = async (ctx: Context, email: string, tx?: Transaction) =>
+  (await read(addressRef(ctx, email), tx))?.userId;
+
+/**
+ * The account for a proved address, made if there is none. Firebase Auth never learns the address, so an Auth
+ * user that someone made with it by another route has nothing to do with this account.
+ */
+export const ensureAccount = (ctx: Context, email: string, language: Language): Promise<string> =>
+  ctx.db.runTransaction(async (tx) => {
+    const existing = await accountIdOf(ctx, email, tx);
+    if (existing) return existing;
+    const id = randomId();
+    tx.create(addressRef(ctx, email), { userId: id });
+    tx.create(ctx.store.access.doc(id), { status: 'active', staff: false, epoch: 1, mutedUntil: 0 });
+    tx.create(ctx.store.users.doc(id), {
+      id,
+      email,
+      language,
+      displayName: '',
+      pronouns: '',
+      phone: null,
+      photoUrl: null,
+      settings: defaultSettings,
+      noticesSeenAt: '',
+      createdAt: stamp(ctx),
+      isHost: false,
+      pledgedAt: null,
+      pointsBalance: 0,
+      privateTrips: {},
+      deletionRequestedAt: null,
+    });
+    return id;
+  });
+
+export async function startSession(
+  ctx: Context,
+  email: string,
+  language: Language,
+): Promise<{ token: string }> {
+  const uid = await ensureAccount(ctx, email, language);
+  const access = await need(ctx.store.access.doc(uid));
+  return { token: await ctx.auth.createCustomToken(uid, { epoch: admit(access, access.epoch).epoch }) };
+}
+
+export async function endSessions(ctx: Context, uid: string): Promise<void> {
+  const batch = ctx.db.batch().update(ctx.store.access.doc(uid), { epoch: FieldValue.increment(1) });
+  for (const device of (await ctx.store.devices.where('userId', '==', uid).get()).docs)
+    batch.delete(device.ref);
+  await batch.commit();
+}
+
+export type Acquaintance = 'nothing' | 'name' | 'all';
+
+export function personOf(user: User | undefined, known: Acquaintance): Person {
+  if (!user || user.deletionRequestedAt || known === 'nothing')
+    return { name: '', pronouns: '', photoUrl: null };
+  const { displayName: name, pronouns, photoUrl } = user;
+  return known === 'all' ? { name, pronouns, photoUrl } : { name, pronouns: '', photoUrl: null };
+}
+
+/** Names are looked up on every read and never copied, so a former name is gone the moment it is changed. */
+export async function usersById(ctx: Context, ids: string[]): Promise<Map<string, User>> {
+  const users = await readAll([...new Set(ids)].map((id) => ctx.store.users.doc(id)));
+  return new Map(users.filter((user) => user !== undefined).map((user) => [user.id, user]));
+}

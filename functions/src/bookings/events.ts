@@ -1,0 +1,43 @@
+import { FieldValue } from 'firebase-admin/firestore';
+import { ERASED } from '@domain/accounts/user';
+import type { Context } from '../core/context';
+import { attempt } from '../core/failures';
+import { sweep } from '../core/paging';
+import { need } from '../core/store';
+import { syncSettlement } from '../earnings/settlements';
+import { issueInvoices } from '../invoices/issue';
+import { postBookingEvent } from '../messages/threads';
+import { tellOfBookingEvent } from '../notifications/policy';
+import { escalateLateCancellation } from '../support/tickets';
+
+/**
+ * Carries an event to all that follows from it, then deletes it. Each follower works from the booking as it now
+ * stands and can be repeated, so one that fails simply leaves the event for the sweep.
+ */
+export async function deliverEvent(ctx: Context, id: string): Promise<void> {
+  const stored = await ctx.store.bookingEvents.doc(id).get();
+  const event = stored.data();
+  if (!event || !stored.createTime) return;
+  const { createTime } = stored;
+  const booking = await need(ctx.store.bookings.doc(event.bookingId));
+  const members = [booking.guestId, booking.hostId].filter((uid) => uid !== ERASED);
+
+  const outcomes = await Promise.all([
+    attempt('invoicing', () => issueInvoices(ctx, booking)),
+    attempt('adding up earnings', () => syncSettlement(ctx, booking.id)),
+    attempt('posting an event', () => postBookingEvent(ctx, booking, { ...event, id, createTime })),
+    attempt('notifying', () => tellOfBookingEvent(ctx, booking, event.type, id)),
+    attempt(
+      'escalating',
+      async () => event.type === 'host_cancelled' && escalateLateCancellation(ctx, booking),
+    ),
+  ]);
+  // Open apps watch their pulse, and read again whatever they are showing.
+  await Promise.all(
+    members.map((uid) => ctx.store.pulses.doc(uid).set({ at: FieldValue.serverTimestamp() })),
+  );
+  if (outcomes.every(Boolean)) await stored.ref.delete();
+}
+
+export const sweepEvents = (ctx: Context) =>
+  sweep('delivering an event', ctx.store.bookingEvents, (_, id) => deliverEvent(ctx, id), 1);

@@ -1,0 +1,76 @@
+import { FieldPath, FieldValue } from 'firebase-admin/firestore';
+import { addressState, isBeingAccepted } from '@domain/bookings/booking';
+import { applyMove, owingPayment } from '@domain/bookings/changes';
+import { refuse } from '@domain/errors';
+import { personOf, usersById } from '../accounts/accounts';
+import type { Handler } from '../core/callers';
+import { stamp } from '../core/context';
+import { need, read } from '../core/store';
+import { cancel } from './cancel';
+import { checkOut } from './checkout';
+import { hasLapsed } from './jobs';
+import { changeAndSettle } from './payments';
+import { pageOfGroup } from './queries';
+import { acquaintanceIn, arrivalFor, copyFor, ownTrip, roleIn } from './views';
+
+export const bookStay: Handler<'bookStay'> = async (ctx, order, guest) => ({
+  booking: await checkOut(ctx, order, guest),
+});
+
+export const cancelBooking: Handler<'cancelBooking'> = async (ctx, { bookingId, ...terms }, { uid }) => {
+  const cancelled = await cancel(ctx, bookingId, (booking) => roleIn(booking, uid), terms);
+  if (cancelled.booking.guestId === uid) return cancelled;
+  const booking = copyFor(cancelled.booking, uid);
+  return { booking, refund: { amount: booking.refunds.at(-1)?.amount ?? 0, points: 0 } };
+};
+
+export const answerRequest: Handler<'answerRequest'> = async (ctx, { bookingId, accept }, { uid }) => {
+  const booking = await changeAndSettle(ctx, bookingId, (current) => {
+    if (current.hostId !== uid) refuse('not_found');
+    // The clock decides, whether or not the expiry job has run yet.
+    if (hasLapsed(current, ctx.now())) return applyMove(current, 'expired', ctx.now());
+    if (current.status === 'expired') return current;
+    if (current.status !== 'requested' || (!accept && isBeingAccepted(current))) refuse('already_answered');
+    return accept ? owingPayment(current, ctx.now()) : applyMove(current, 'declined', ctx.now());
+  });
+  return booking.status === 'expired' ? refuse('request_expired') : { booking: copyFor(booking, uid) };
+};
+
+export const setTripPrivacy: Handler<'setTripPrivacy'> = async (ctx, { bookingId, keepPrivate }, { uid }) => {
+  const { listingId } = await ownTrip(ctx, bookingId, uid);
+  await ctx.store.users
+    .doc(uid)
+    .update(new FieldPath('privateTrips', bookingId), keepPrivate ? listingId : FieldValue.delete());
+};
+
+export const listTrips: Handler<'listTrips'> = (ctx, { group, cursor }, { uid }) =>
+  pageOfGroup(ctx, 'guest', uid, group, cursor);
+
+export const listHostedStays: Handler<'listHostedStays'> = async (ctx, { group, cursor }, { uid }) => {
+  const { items, next } = await pageOfGroup(ctx, 'host', uid, group, cursor);
+  const guests = await usersById(
+    ctx,
+    items.map((booking) => booking.guestId),
+  );
+  const stays = items.map((booking) => ({
+    booking: copyFor(booking, uid),
+    guest: personOf(guests.get(booking.guestId), acquaintanceIn(booking, 'host')),
+  }));
+  return { items: stays, next, now: stamp(ctx) };
+};
+
+export const getBooking: Handler<'getBooking'> = async (ctx, { bookingId }, { uid }) => {
+  const booking = await need(ctx.store.bookings.doc(bookingId));
+  const role = roleIn(booking, uid);
+  const [other, arrival] = await Promise.all([
+    read(ctx.store.users.doc(role === 'guest' ? booking.hostId : booking.guestId)),
+    role === 'guest' && addressState(booking, ctx.now()) === 'shown' ? arrivalFor(ctx, booking) : null,
+  ]);
+  return {
+    booking: copyFor(booking, uid),
+    role,
+    other: personOf(other, acquaintanceIn(booking, role)),
+    arrival,
+    now: stamp(ctx),
+  };
+};

@@ -1,0 +1,3 @@
+/** What the build puts in `Settings.assetsDir`. */
+export const GAZETTEER_FILE = 'gazetteer.bin';
+export const FONTS_FOLDER = 'fonts';

@@ -1,0 +1,25 @@
+import { FieldValue, Timestamp } from 'firebase-admin/firestore';
+import { HOUR, MINUTE } from '@domain/dates';
+import { refuse } from '@domain/errors';
+import type { Context } from './context';
+import { derivedId } from './ids';
+import { need } from './store';
+
+/**
+ * Counts one use in the current hour and gives the count. It adds first and reads after, so calls that
+ * arrive together take no lock and none of them slips under the limit.
+ */
+export async function countUse(ctx: Context, ...subject: string[]): Promise<number> {
+  const hour = Math.floor(ctx.now().getTime() / HOUR);
+  const counter = ctx.store.rateLimits.doc(derivedId(String(hour), ...subject));
+  await counter.set(
+    { count: FieldValue.increment(1), expireAt: Timestamp.fromMillis((hour + 1) * HOUR) },
+    { merge: true },
+  );
+  return (await need(counter)).count;
+}
+
+export async function limitRate(ctx: Context, perHour: number, ...subject: string[]): Promise<void> {
+  if ((await countUse(ctx, ...subject)) <= perHour) return;
+  refuse('rate_limited', { perHour, minutes: Math.ceil((HOUR - (ctx.now().getTime() % HOUR)) / MINUTE) });
+}

@@ -1,0 +1,96 @@
+import { Timestamp } from 'firebase-admin/firestore';
+import { ERASED } from '@domain/accounts/user';
+import type { Booking } from '@domain/bookings/booking';
+import { refuse } from '@domain/errors';
+import { SYSTEM, type Message, type Thread } from '@domain/messages/thread';
+import type { BookingEvent } from '../bookings/commit';
+import { acquaintanceIn } from '../bookings/views';
+import type { Context } from '../core/context';
+import { unlessExists } from '../core/failures';
+import { derivedId } from '../core/ids';
+import { messagesOf, need } from '../core/store';
+
+/** Messages carry the database's own time, which is the only time that the rules can check. */
+export interface StoredMessage extends Omit<Message, 'sentAt'> {
+  sentAt: Timestamp;
+}
+
+export const supportThreadId = (uid: string): string => derivedId('support', uid);
+
+export const blockRef = (ctx: Context, memberIds: string[]) =>
+  ctx.store.blocks.doc(derivedId(...[...memberIds].sort()));
+
+type Opening = Pick<Thread, 'id' | 'kind' | 'memberIds'> &
+  Partial<Pick<Thread, 'bookingId' | 'listingId' | 'title' | 'hostHidden'>>;
+
+export async function ensureThread(ctx: Context, opening: Opening): Promise<string> {
+  const thread: Thread = {
+    bookingId: null,
+    listingId: null,
+    title: '',
+    hostHidden: false,
+    ...opening,
+    pairId: blockRef(ctx, opening.memberIds).id,
+    staffAccess: opening.kind === 'support',
+    lastMessage: null,
+    lastMessageAt: null,
+    unread: [],
+    unreadBy: [],
+  };
+  await unlessExists(ctx.store.threads.doc(thread.id).create(thread));
+  return thread.id;
+}
+
+export const ensureSupportThread = (ctx: Context, uid: string) =>
+  ensureThread(ctx, { id: supportThreadId(uid), kind: 'support', memberIds: [uid] });
+
+export const ensureBookingThread = (ctx: Context, booking: Booking) =>
+  ensureThread(ctx, {
+    id: booking.id,
+    kind: 'booking',
+    bookingId: booking.id,
+    listingId: booking.listingId,
+    title: booking.stay.title,
+    memberIds: [booking.guestId, booking.hostId],
+    hostHidden: acquaintanceIn(booking, 'guest') === 'nothing',
+  });
+
+export async function ownThread(ctx: Context, threadId: string, uid: string): Promise<Thread> {
+  const thread = await need(ctx.store.threads.doc(threadId));
+  return thread.memberIds.includes(uid) ? thread : refuse('not_found');
+}
+
+/** Only a member's report or call for help does this. */
+export const openToStaff = (ctx: Context, threadId: string) =>
+  ctx.store.threads.doc(threadId).update({ staffAccess: true });
+
+export const postOnce = (ctx: Context, message: StoredMessage) =>
+  unlessExists(messagesOf(ctx.store, message.threadId).doc(message.id).create(message));
+
+export async function postBookingEvent(
+  ctx: Context,
+  booking: Booking,
+  event: BookingEvent & { id: string; createTime: Timestamp },
+): Promise<void> {
+  const threadId = await ensureBookingThread(ctx, booking);
+  if (event.type === 'accepted') await ctx.store.threads.doc(threadId).update({ hostHidden: false });
+  // Dated by the event, so that lines delivered out of order still read in order.
+  await postOnce(ctx, {
+    id: event.id,
+    threadId,
+    senderId: SYSTEM,
+    body: '',
+    event: event.type,
+    sentAt: event.createTime,
+  });
+  if (event.note && booking.guestId !== ERASED) {
+    const sentAt = Timestamp.fromMillis(event.createTime.toMillis() + 1);
+    await postOnce(ctx, {
+      id: `${event.id}_note`,
+      threadId,
+      senderId: booking.guestId,
+      body: event.note,
+      sentAt,
+    });
+  }
+}

@@ -1,0 +1,63 @@
+import { FieldValue, type Transaction } from 'firebase-admin/firestore';
+import pRetry from 'p-retry';
+import { centreOf, type Area } from '@domain/listings/listing';
+import type { Context } from '../core/context';
+import { attempt } from '../core/failures';
+import { randomId } from '../core/ids';
+import { sweep } from '../core/paging';
+import { snapshotsOf } from '../core/store';
+import { entryOf, type Changes, type Entry } from './entries';
+import { directoryRef, regionOf } from './layout';
+import { writeChanges } from './writer';
+
+/** Written with every change to a listing or its calendar, so that a crash cannot leave the index wrong for good. */
+export function markStale(ctx: Context, tx: Transaction, listingId: string, wasAt?: Area): void {
+  // The nonce makes sure that the marker's update time moves, which is what `reindex` goes by.
+  const marker = {
+    nonce: randomId(),
+    ...(wasAt && { leftRegions: FieldValue.arrayUnion(regionOf(centreOf(wasAt))) }),
+  };
+  tx.set(ctx.store.searchMarkers.doc(listingId), marker, { merge: true });
+}
+
+async function reindex(ctx: Context, id: string): Promise<void> {
+  const { searchMarkers, listings, calendars } = ctx.store;
+  const [marker, published, calendar, directory] = await snapshotsOf([
+    searchMarkers.doc(id),
+    listings.doc(id),
+    calendars.doc(id),
+    directoryRef(ctx),
+  ]);
+  if (!marker.updateTime) return;
+
+  const byRegion: Record<string, Changes> = {};
+  for (const region of marker.data()?.leftRegions ?? []) byRegion[region] = { [id]: null };
+  const listing = published.data();
+  if (listing)
+    byRegion[regionOf(centreOf(listing))] = { [id]: entryOf(listing, calendar.data()?.blocks ?? []) };
+
+  const batch = ctx.db.batch().delete(marker.ref, { lastUpdateTime: marker.updateTime });
+  await writeChanges(ctx, batch, directory, byRegion);
+  await batch.commit();
+}
+
+const reindexInTurn = (ctx: Context, id: string) =>
+  pRetry(() => reindex(ctx, id), { retries: 6, minTimeout: 10, factor: 1.6, randomize: true });
+
+/** Call it before replying, so that the next search sees the change. If it fails, the sweep finishes the work. */
+export const refreshIndex = (ctx: Context, listingId: string) =>
+  attempt('indexing', () => reindexInTurn(ctx, listingId));
+
+export const sweepMarkers = (ctx: Context) =>
+  sweep('indexing', ctx.store.searchMarkers, (_, id) => reindexInTurn(ctx, id), 2);
+
+/** For loading many stays at once: one rewrite for each region, however many stays it gains. */
+export async function indexInBulk(ctx: Context, entries: Iterable<Entry>): Promise<void> {
+  const byRegion: Record<string, Changes> = {};
+  for (const entry of entries) (byRegion[regionOf(centreOf(entry.card))] ??= {})[entry.card.id] = entry;
+  for (const [region, changes] of Object.entries(byRegion)) {
+    const batch = ctx.db.batch();
+    await writeChanges(ctx, batch, await directoryRef(ctx).get(), { [region]: changes });
+    await batch.commit();
+  }
+}

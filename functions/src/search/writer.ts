@@ -1,0 +1,88 @@
+import type { DocumentSnapshot, WriteBatch } from 'firebase-admin/firestore';
+import type { Context } from '../core/context';
+import { shardOf } from '../core/ids';
+import { snapshotsOf } from '../core/store';
+import { applyChanges, changedEntries, type Changes, type Entry } from './entries';
+import { headIdsOf, headsFor, regionsIn, type Directory, type Head } from './layout';
+import { IndexMoved, readPages, replaceUnchanged, writePages } from './pages';
+
+const CHANGES_PER_HEAD = 16;
+
+const readHeads = (ctx: Context, ids: string[]) =>
+  snapshotsOf(ids.map((id) => ctx.store.searchHeads.doc(id)));
+
+function headIn(seen: DocumentSnapshot<Head>, heads: number): Head {
+  const head = seen.data();
+  if (head?.heads !== heads) throw new IndexMoved();
+  return head;
+}
+
+const entriesUnder = async (ctx: Context, id: string, head: Head) =>
+  applyChanges(await readPages(ctx, id, head), JSON.parse(head.changes));
+
+/** Deals a region's stays out afresh over as many heads as they need, and gives that number. */
+async function rewriteRegion(
+  ctx: Context,
+  batch: WriteBatch,
+  region: string,
+  had: number,
+  atLeast: number,
+  changes: Changes,
+) {
+  const old = await readHeads(ctx, headIdsOf(region, had));
+  const stored = await Promise.all(old.map((seen) => entriesUnder(ctx, seen.id, headIn(seen, had))));
+  const entries = applyChanges(stored.flat(), changes);
+
+  const heads = Math.max(atLeast, headsFor(entries.length));
+  const dealt = Array.from({ length: heads }, (): Entry[] => []);
+  for (const entry of entries) dealt[shardOf(entry.card.id, heads)]?.push(entry);
+  const added = await readHeads(ctx, headIdsOf(region, heads).slice(had));
+  [...old, ...added].forEach((seen, index) => writePages(ctx, batch, seen, heads, dealt[index] ?? []));
+  return heads;
+}
+
+async function changeRegion(
+  ctx: Context,
+  batch: WriteBatch,
+  region: string,
+  heads: number,
+  changes: Changes,
+): Promise<number> {
+  const [listingId, ...others] = Object.keys(changes);
+  if (!heads || !listingId || others.length) return rewriteRegion(ctx, batch, region, heads, heads, changes);
+
+  const seen = await ctx.store.searchHeads.doc(`${region}_${shardOf(listingId, heads)}`).get();
+  const head = headIn(seen, heads);
+  const recent: Changes = { ...JSON.parse(head.changes), ...changes };
+  if (Object.keys(recent).length <= CHANGES_PER_HEAD) {
+    replaceUnchanged(batch, seen, { ...head, changes: JSON.stringify(recent) });
+    return heads;
+  }
+  const entries = applyChanges(await readPages(ctx, seen.id, head), recent);
+  // A tenth of slack, since one head can be fuller than the others by chance.
+  if (headsFor(entries.length * heads * 0.9) > heads)
+    return rewriteRegion(ctx, batch, region, heads, heads + 1, changes);
+  writePages(ctx, batch, seen, heads, entries);
+  return heads;
+}
+
+/** Adds to a batch the writes that put these changes, given by region, into the index. */
+export async function writeChanges(
+  ctx: Context,
+  batch: WriteBatch,
+  directory: DocumentSnapshot<Directory>,
+  byRegion: Record<string, Changes>,
+) {
+  const regions = regionsIn(directory.data());
+  for (const [region, changes] of Object.entries(byRegion)) {
+    const known = regions[region] ?? { heads: 0, countries: [] };
+    regions[region] = {
+      heads: await changeRegion(ctx, batch, region, known.heads, changes),
+      countries: [
+        ...new Set([...known.countries, ...changedEntries(changes).map((entry) => entry.card.countryCode)]),
+      ],
+    };
+  }
+  const updated = JSON.stringify(regions);
+  if (updated !== directory.data()?.regions) replaceUnchanged(batch, directory, { regions: updated });
+}

@@ -1,0 +1,74 @@
+import { Timestamp } from 'firebase-admin/firestore';
+import { refuse } from '@domain/errors';
+import { SUPPORT } from '@domain/messages/thread';
+import { usersById } from '../accounts/accounts';
+import { roleIn } from '../bookings/views';
+import type { Handler } from '../core/callers';
+import { stamp } from '../core/context';
+import { pageOf } from '../core/paging';
+import { need, read } from '../core/store';
+import { ensureBookingThread, ensureSupportThread, openToStaff, postOnce } from '../messages/threads';
+import { raiseTicket } from './tickets';
+
+export const askSupport: Handler<'askSupport'> = async (ctx, { bookingId, reason }, { uid }) => {
+  // Merely opening the help thread queues nothing: the first message does.
+  if (!bookingId && reason === 'question') return { threadId: await ensureSupportThread(ctx, uid) };
+  if (bookingId) {
+    const booking = await need(ctx.store.bookings.doc(bookingId));
+    roleIn(booking, uid);
+    await openToStaff(ctx, await ensureBookingThread(ctx, booking));
+  }
+  return { threadId: await raiseTicket(ctx, uid, reason, bookingId ?? null) };
+};
+
+export const listStaff: Handler<'listStaff'> = async (ctx) => {
+  const { docs } = await ctx.store.access.where('staff', '==', true).get();
+  const users = await usersById(
+    ctx,
+    docs.map(({ id }) => id),
+  );
+  return {
+    staff: [...users.values()].map(({ id, displayName, email }) => ({ id, name: displayName || email })),
+  };
+};
+
+/** `from` is whom the agent saw on the ticket, so that two who take it at once do not both believe they have it. */
+export const assignTicket: Handler<'assignTicket'> = (ctx, { ticketId, from, to }) =>
+  ctx.db.runTransaction(async (tx) => {
+    const ref = ctx.store.tickets.doc(ticketId);
+    if ((await need(ref, tx)).assigneeId !== from) refuse('ticket_taken');
+    if (to && !(await read(ctx.store.access.doc(to), tx))?.staff) refuse('not_found');
+    tx.update(ref, { assigneeId: to });
+  });
+
+export const resolveTicket: Handler<'resolveTicket'> = async (ctx, { ticketId }) => {
+  const ref = ctx.store.tickets.doc(ticketId);
+  await need(ref);
+  await ref.update({ status: 'resolved', urgent: false });
+};
+
+export const addTicketNote: Handler<'addTicketNote'> = async (ctx, { ticketId, body }, { uid }) => {
+  const { userId } = await need(ctx.store.tickets.doc(ticketId));
+  const ref = ctx.store.ticketNotes.doc();
+  await ref.set({ id: ref.id, ticketId, userId, staffId: uid, body, createdAt: stamp(ctx) });
+};
+
+export const listTicketNotes: Handler<'listTicketNotes'> = (ctx, { ticketId, cursor }) =>
+  pageOf(ctx.store.ticketNotes.where('ticketId', '==', ticketId), 'createdAt', cursor);
+
+export const writeToMember: Handler<'writeToMember'> = async (
+  ctx,
+  { userId, body, requestId, bookingId },
+) => {
+  await need(ctx.store.users.doc(userId));
+  if (bookingId) roleIn(await need(ctx.store.bookings.doc(bookingId)), userId);
+  const ticketId = await raiseTicket(ctx, userId, 'question', bookingId ?? null, { answered: true });
+  await postOnce(ctx, {
+    id: requestId,
+    threadId: ticketId,
+    senderId: SUPPORT,
+    body,
+    sentAt: Timestamp.now(),
+  });
+  return { ticketId };
+};
