@@ -9,7 +9,12 @@ export function wallClock(moment: Date, timeZone: string): WallClock {
 
 export const todayIn = (timeZone: string, now: Date): StayDate => wallClock(now, timeZone).date;
 
-export function startOfDayIn(timeZone: string, date: StayDate): Date {
+/** When the clock there shows this hour. On the day of a clock change, that is not midnight plus the hours. */
+export function momentIn(timeZone: string, date: StayDate, hour: number): Date {
   const day = new Date(dayNumber(date) * DAY);
-  return new Date(new TZDate(day.getUTCFullYear(), day.getUTCMonth(), day.getUTCDate(), timeZone).getTime());
+  return new Date(
+    new TZDate(day.getUTCFullYear(), day.getUTCMonth(), day.getUTCDate(), hour, timeZone).getTime(),
+  );
 }
+
+export const startOfDayIn = (timeZone: string, date: StayDate): Date => momentIn(timeZone, date, 0);

@@ -14,12 +14,19 @@ export interface ThreadRow extends Pick<
   unread: number;
 }
 
+export interface ThreadView extends ThreadRow {
+  /** Whose read mark to watch. Null for support, and for a host who is hidden from this guest. */
+  otherId: string | null;
+  blockedByMe: boolean;
+  canWrite: boolean;
+}
+
 const ofThread = z.object({ threadId: id });
 type Opened = { threadId: string };
 
 export const messageOperations = {
   listThreads: reads('member', paged).gives<Page<ThreadRow>>(),
-  getThread: reads('member', ofThread).gives<ThreadRow & { blockedByMe: boolean; canWrite: boolean }>(),
+  getThread: reads('member', ofThread).gives<ThreadView>(),
   openBookingThread: acts('member', 300, ofBooking).gives<Opened>(),
   askHost: acts('member', 30, ofListing).gives<Opened>(),
   askSupport: acts(

@@ -1,4 +1,4 @@
-import { ERASED } from '@domain/accounts/user';
+import type { User } from '@domain/accounts/user';
 import { refuse } from '@domain/errors';
 import { needsProtection } from '@domain/laws';
 import { unreadCount, type Thread } from '@domain/messages/thread';
@@ -13,40 +13,38 @@ import { pageOf } from '../core/paging';
 import { need, read } from '../core/store';
 import { blockRef, ensureBookingThread, ensureThread, ownThread } from './threads';
 
-async function rowMaker(
-  ctx: Context,
-  threads: Thread[],
-  uid: string,
-): Promise<(thread: Thread) => ThreadRow> {
-  const othersIn = (thread: Thread) => thread.memberIds.filter((id) => id !== uid);
-  const users = await usersById(ctx, threads.flatMap(othersIn));
-  return (thread) => ({
-    ...pick(thread, 'id', 'kind', 'bookingId', 'listingId', 'title', 'lastMessage'),
-    other: personOf(
-      users.get(othersIn(thread)[0] ?? ''),
-      thread.hostHidden && thread.memberIds[0] === uid ? 'nothing' : 'name',
-    ),
-    unread: unreadCount(thread, uid),
-  });
-}
+const othersIn = (thread: Thread, uid: string) => thread.memberIds.filter((id) => id !== uid);
+const hidesOther = (thread: Thread, uid: string) => thread.hostHidden && thread.memberIds[0] === uid;
+
+const rowOf = (thread: Thread, uid: string, users: Map<string, User>): ThreadRow => ({
+  ...pick(thread, 'id', 'kind', 'bookingId', 'listingId', 'title', 'lastMessage'),
+  other: personOf(users.get(othersIn(thread, uid)[0] ?? ''), hidesOther(thread, uid) ? 'nothing' : 'name'),
+  unread: unreadCount(thread, uid),
+});
 
 export const listThreads: Handler<'listThreads'> = async (ctx, { cursor }, { uid }) => {
   // A thread shows once it has a line, so a host does not learn of a guest who looked and never wrote.
   const started = ctx.store.threads.where('memberIds', 'array-contains', uid).where('lastMessageAt', '>', '');
   const { items, next } = await pageOf(started, 'lastMessageAt', cursor);
-  return { items: items.map(await rowMaker(ctx, items, uid)), next };
+  const users = await usersById(
+    ctx,
+    items.flatMap((thread) => othersIn(thread, uid)),
+  );
+  return { items: items.map((thread) => rowOf(thread, uid, users)), next };
 };
 
 export const getThread: Handler<'getThread'> = async (ctx, { threadId }, { uid }) => {
   const thread = await ownThread(ctx, threadId, uid);
-  const [rowOf, block] = await Promise.all([
-    rowMaker(ctx, [thread], uid),
+  const others = othersIn(thread, uid);
+  const [users, block] = await Promise.all([
+    usersById(ctx, others),
     read(ctx.store.blocks.doc(thread.pairId)),
   ]);
   return {
-    ...rowOf(thread),
+    ...rowOf(thread, uid, users),
+    otherId: hidesOther(thread, uid) ? null : (others[0] ?? null),
     blockedByMe: block?.blockedBy.includes(uid) ?? false,
-    canWrite: !block && !thread.memberIds.includes(ERASED),
+    canWrite: !block && others.every((id) => users.get(id)?.deletionRequestedAt === null),
   };
 };
 

@@ -57,7 +57,9 @@ export const ensureBookingThread = (ctx: Context, booking: Booking) =>
 
 export async function ownThread(ctx: Context, threadId: string, uid: string): Promise<Thread> {
   const thread = await need(ctx.store.threads.doc(threadId));
-  return thread.memberIds.includes(uid) ? thread : refuse('not_found');
+  // A question that was opened and never asked is the guest's alone.
+  const members = thread.bookingId || thread.lastMessageAt ? thread.memberIds : thread.memberIds.slice(0, 1);
+  return members.includes(uid) ? thread : refuse('not_found');
 }
 
 /** Only a member's report or call for help does this. */
