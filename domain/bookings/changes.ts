@@ -1,6 +1,6 @@
 import { refuse, Refusal } from '../errors';
 import { sumOf } from '../money/amounts';
-import { fullRefund, lateRefund, refundable, type RefundSplit } from '../money/refunds';
+import { fullRefund, fundedByHost, lateRefund, refundable, type RefundSplit } from '../money/refunds';
 import { awardFor, hasPassed, isBeingAccepted, wasCaptured, type Booking } from './booking';
 import {
   cancellingMove,
@@ -44,10 +44,18 @@ export function withRefundDone(booking: Booking, id: string, now: Date): Booking
   };
 }
 
+const isLate = (booking: Booking, move: MoveName, now: Date): boolean =>
+  move === 'guest_cancelled' && hasPassed(booking.freeCancellationUntil, now);
+
 const refundFor = (booking: Booking, move: MoveName, now: Date): RefundSplit =>
-  move === 'guest_cancelled' && hasPassed(booking.freeCancellationUntil, now)
-    ? lateRefund(booking)
-    : fullRefund(booking);
+  isLate(booking, move, now) ? lateRefund(booking) : fullRefund(booking);
+
+function withCancellationRefund(booking: Booking, move: MoveName, now: Date): Booking {
+  const refunded = withRefund(booking, 'cancellation', refundFor(booking, move, now), now);
+  if (move === 'staff_cancelled' || isLate(booking, move, now)) return refunded;
+  // Otherwise an earlier refund at the platform's cost would leave the host paid for a stay that owes them nothing.
+  return { ...refunded, refunds: fundedByHost(refunded, refunded.refunds) };
+}
 
 /** The booking after a move, with whatever the move leaves owing to the payment processor. */
 export function applyMove(booking: Booking, name: MoveName, now: Date): Booking {
@@ -59,7 +67,7 @@ export function applyMove(booking: Booking, name: MoveName, now: Date): Booking 
     case 'void':
       return owingPayment(moved, now);
     case 'refund':
-      return withRefund(moved, 'cancellation', refundFor(booking, name, now), now);
+      return withCancellationRefund(moved, name, now);
     default:
       return name === 'completed' ? { ...moved, completedAt: now.toISOString() } : moved;
   }

@@ -62,3 +62,14 @@ export const chosenRefund = (paid: Paid, amount: number, funder: Funder): Refund
   amount >= refundable(paid)
     ? fullRefund(paid, funder)
     : split(paid, { amount, points: 0, pointsWorth: 0 }, funder);
+
+/** The same refunds, taken from the host's share for as long as it lasts, whoever funded them at first. */
+export function fundedByHost<Refund extends RefundSplit>(quote: Quote, refunds: readonly Refund[]): Refund[] {
+  return refunds.reduce<Refund[]>(
+    (earlier, refund) => [
+      ...earlier,
+      { ...refund, ...split({ ...quote, refunds: earlier }, refund, 'host') },
+    ],
+    [],
+  );
+}

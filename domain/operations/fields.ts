@@ -6,10 +6,13 @@ import { currencyCodes } from '../money/currencies';
 // Control characters, direction overrides and halves of surrogate pairs: none is something a person typed.
 const UNPRINTABLE = /[^\P{Cc}\n\t]|[\u202A-\u202E\p{Cs}]/gu;
 
+const tidy = (value: string) => value.replace(UNPRINTABLE, '').normalize('NFC').trim();
+
+// Normalising a long run of accents takes quadratic time, so text that could never fit is refused as it is.
 export const text = (max: number) =>
   z
     .string()
-    .overwrite((value) => value.replace(UNPRINTABLE, '').normalize('NFC').trim())
+    .overwrite((value) => (value.length > 8 * max ? value : tidy(value)))
     .max(max);
 export const requiredText = (max: number) => text(max).min(1);
 
@@ -19,7 +22,13 @@ export const whole = (min: number, max: number) => z.int().min(min).max(max);
 export const amount = z.int().min(0);
 export const currency = z.enum(currencyCodes);
 export const guests = whole(1, limits.guests);
-export const email = z.string().trim().toLowerCase().max(254).regex(z.regexes.html5Email).regex(/@.+\./);
+export const email = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(254, { abort: true })
+  .regex(z.regexes.html5Email)
+  .regex(/@.+\./);
 
 export const stayDate = z
   .string()

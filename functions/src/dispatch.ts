@@ -10,8 +10,21 @@ import { read } from './core/store';
 import { handlers } from './handlers';
 import { audited } from './support/audit';
 
+const LONGER_THAN_ANY_LIST = 1_000;
+
+/** A schema reports on every item before it looks at a list's length. Cut short, a huge list is still refused. */
+function withListsCut(input: unknown): unknown {
+  if (typeof input !== 'object' || Array.isArray(input)) return input;
+  return Object.fromEntries(
+    Object.entries(input ?? {}).map(([field, value]) => [
+      field,
+      Array.isArray(value) ? value.slice(0, LONGER_THAN_ANY_LIST) : value,
+    ]),
+  );
+}
+
 function parseInput(schema: z.ZodType, input: unknown): unknown {
-  const result = schema.safeParse(input ?? {});
+  const result = schema.safeParse(withListsCut(input ?? {}));
   const issue = result.error?.issues[0];
   if (!issue) return result.data;
   return refuse(isErrorCode(issue.message) ? issue.message : 'invalid_input', {

@@ -29,6 +29,8 @@ export interface BookingEvent {
   type: BookingEventType;
   /** What the guest wrote with their request. */
   note: string;
+  /** How many deliveries have left some of it undone. */
+  failures?: number;
 }
 
 const newEventOf = (before: Booking | null, after: Booking) =>

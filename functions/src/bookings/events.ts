@@ -1,5 +1,6 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { ERASED } from '@domain/accounts/user';
+import { moves } from '@domain/bookings/lifecycle';
 import type { Context } from '../core/context';
 import { attempt } from '../core/failures';
 import { sweep } from '../core/paging';
@@ -21,12 +22,14 @@ export async function deliverEvent(ctx: Context, id: string): Promise<void> {
   const { createTime } = stored;
   const booking = await need(ctx.store.bookings.doc(event.bookingId));
   const members = [booking.guestId, booking.hostId].filter((uid) => uid !== ERASED);
+  // Events can come late and out of order, and "your stay is confirmed" must not follow its cancellation.
+  const isStillTrue = event.type === 'refunded' || moves[event.type].to === booking.status;
 
   const outcomes = await Promise.all([
     attempt('invoicing', () => issueInvoices(ctx, booking)),
     attempt('adding up earnings', () => syncSettlement(ctx, booking.id)),
     attempt('posting an event', () => postBookingEvent(ctx, booking, { ...event, id, createTime })),
-    attempt('notifying', () => tellOfBookingEvent(ctx, booking, event.type, id)),
+    attempt('notifying', async () => isStillTrue && tellOfBookingEvent(ctx, booking, event.type, id)),
     attempt(
       'escalating',
       async () => event.type === 'host_cancelled' && escalateLateCancellation(ctx, booking),
@@ -37,6 +40,7 @@ export async function deliverEvent(ctx: Context, id: string): Promise<void> {
     members.map((uid) => ctx.store.pulses.doc(uid).set({ at: FieldValue.serverTimestamp() })),
   );
   if (outcomes.every(Boolean)) await stored.ref.delete();
+  else await attempt('counting a failure', () => stored.ref.update({ failures: FieldValue.increment(1) }));
 }
 
 export const sweepEvents = (ctx: Context) =>

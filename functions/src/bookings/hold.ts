@@ -1,12 +1,6 @@
 import type { Timestamp, Transaction } from 'firebase-admin/firestore';
 import type { Booking } from '@domain/bookings/booking';
-import {
-  GOOD_STANDING,
-  mayRequest,
-  mustRequest,
-  requestCaps,
-  standingAfter,
-} from '@domain/bookings/standing';
+import { GOOD_STANDING, mayRequest, mustRequest, requestCaps } from '@domain/bookings/standing';
 import { nightsOf, objectionTo, rangeOf } from '@domain/bookings/stayRules';
 import { later, MINUTE, type Instant } from '@domain/dates';
 import { refuse } from '@domain/errors';
@@ -21,14 +15,12 @@ import { admit, type Member } from '../core/callers';
 import type { Context } from '../core/context';
 import { isPassing } from '../core/failures';
 import { derivedId } from '../core/ids';
-import { read, readAll } from '../core/store';
+import { readAll } from '../core/store';
 import { blockRef } from '../messages/threads';
 import { postPoints } from '../rewards/ledger';
-import { refreshIndex } from '../search/upkeep';
-import { writeBooking } from './commit';
 import { newBooking } from './newBooking';
 
-const HOLD_LIFETIME = 15 * MINUTE;
+export const HOLD_LIFETIME = 15 * MINUTE;
 
 /** Dates and points set aside while the card is tried. */
 export interface OpenHold {
@@ -40,15 +32,18 @@ export interface OpenHold {
 }
 
 /** What is left of a hold that came to nothing: enough to undo a late charge and to answer a repeated submit. */
-interface ReleasedHold {
+export interface ReleasedHold {
   state: 'released';
+  releasedAt: Instant;
+  /** Kept only until its guest has been told. */
+  booking?: Booking;
   sweepAt: Instant | null;
   expireAt?: Timestamp;
 }
 
 export type Hold = OpenHold | ReleasedHold;
 
-const nextSweep = (ctx: Context) => later(ctx.now(), HOLD_LIFETIME).toISOString();
+export const nextSweep = (ctx: Context) => later(ctx.now(), HOLD_LIFETIME).toISOString();
 
 /** Judges an order against the stored data. With a transaction it also takes the dates and the points. */
 async function judge(
@@ -57,7 +52,7 @@ async function judge(
   { uid, epoch }: Member,
   tx?: Transaction,
 ): Promise<OpenHold | Booking> {
-  const { bookings, holds, hostListings, calendars, users, access, standings } = ctx.store;
+  const { bookings, holds, hostListings, calendars, users, access, standings, pointsEntries } = ctx.store;
   const { listingId, redeemPoints } = order;
   const id = derivedId(uid, order.requestId);
   const now = ctx.now();
@@ -86,7 +81,14 @@ async function judge(
   admit(guestAccess, epoch);
   if (stored?.status !== 'published' || !calendar || !guest) refuse('listing_unavailable');
   if (stored.hostId === uid) refuse('own_listing');
-  if (await read(blockRef(ctx, [uid, stored.hostId]), tx)) refuse('listing_unavailable');
+  const [block, hostAccess, spent] = await readAll(
+    [blockRef(ctx, [uid, stored.hostId]), access.doc(stored.hostId), pointsEntries.doc(`${id}_spend`)],
+    tx,
+  );
+  // A deleted or suspended host's listings go off one by one, and that work may have been cut short.
+  if (block || (hostAccess && hostAccess.status !== 'active')) refuse('listing_unavailable');
+  // The ledger remembers a failed submit for longer than its released hold does.
+  if (spent) refuse('payment_failed');
 
   const listing = publicCopy({ ...stored, instantBook: stored.instantBook && !mustRequest(standing, now) });
   const objection = objectionTo(order, listing, calendar.blocks, wallClock(now, listing.timeZone));
@@ -125,45 +127,4 @@ export async function placeHold(ctx: Context, order: Order, guest: Member): Prom
     if (isPassing(error)) await judge(ctx, order, guest);
     throw error;
   }
-}
-
-/** Turns a paid hold into its booking. Gives null if the hold was released first. */
-export const recordHold = (ctx: Context, id: string): Promise<Booking | null> =>
-  ctx.db.runTransaction(async (tx) => {
-    const { holds, bookings, arrivals, users } = ctx.store;
-    const [hold, booked] = await readAll([holds.doc(id), bookings.doc(id)], tx);
-    if (hold?.state !== 'open') return booked ?? null;
-    const { booking, arrival, note } = hold;
-    writeBooking(ctx, tx, null, booking, note);
-    tx.set(arrivals.doc(id), arrival).delete(holds.doc(id));
-    if (booking.pointsRedeemed) tx.update(users.doc(booking.guestId), { 'settings.redeemOnNextTrip': false });
-    return booking;
-  });
-
-/** Gives the dates and the points back. Says whether the hold is now released, as it is not if it became a booking. */
-export async function releaseHold(
-  ctx: Context,
-  { id, listingId, guestId, pointsRedeemed }: Booking,
-): Promise<boolean> {
-  const { holds, calendars, standings } = ctx.store;
-  const released = await ctx.db.runTransaction(async (tx) => {
-    const [hold, calendar, standing] = await readAll(
-      [holds.doc(id), calendars.doc(listingId), standings.doc(guestId)],
-      tx,
-    );
-    if (hold?.state !== 'open') return hold !== undefined;
-    tx.set(holds.doc(id), { state: 'released', sweepAt: nextSweep(ctx) });
-    if (calendar)
-      writeBlocks(
-        ctx,
-        tx,
-        listingId,
-        calendar.blocks.filter((block) => block.bookingId !== id),
-      );
-    if (standing) tx.set(standings.doc(guestId), standingAfter(standing, id, null, ctx.now()));
-    postPoints(ctx, tx, guestId, id, [{ id: `${id}_back`, reason: 'reversal', delta: pointsRedeemed }]);
-    return true;
-  });
-  await refreshIndex(ctx, listingId);
-  return released;
 }

@@ -1,35 +1,47 @@
-import { isBeingAccepted, type Booking } from '@domain/bookings/booking';
+import { hasPassed, isBeingAccepted, type Booking } from '@domain/bookings/booking';
 import { applyMove, withRefundDone } from '@domain/bookings/changes';
+import { sumOf } from '@domain/money/amounts';
 import { requireAdapter, viaAdapter, type Context } from '../core/context';
 import { logFailure } from '../core/failures';
 import { sweep } from '../core/paging';
 import { need } from '../core/store';
 import { changeBooking } from './commit';
+import { capturePayment, lookUpPayment, undoPayment } from './processor';
 
-/** Makes the one call that the booking owes next, and gives what its answer does to the booking. */
-async function nextCall(ctx: Context, booking: Booking): Promise<(current: Booking) => Booking> {
+type Outcome = (current: Booking) => Booking;
+
+async function finishAccepting(ctx: Context, { paymentId, cancellableUntil }: Booking): Promise<Outcome> {
+  // If an outage outlasted the check-in day, the guest never got the address and owes nothing.
+  const isTooLate = hasPassed(cancellableUntil, ctx.now());
+  const status = (await (isTooLate ? lookUpPayment : capturePayment)(ctx, paymentId))?.status;
+  if (status === 'authorized' && !isTooLate) throw new Error('The capture was neither made nor refused');
+  return (current) => {
+    if (!isBeingAccepted(current)) return current;
+    if (status !== 'captured') return applyMove(current, 'capture_failed', ctx.now());
+    const accepted = applyMove(current, 'accepted', ctx.now());
+    return isTooLate ? applyMove(accepted, 'staff_cancelled', ctx.now()) : accepted;
+  };
+}
+
+/** Does the one thing that the booking owes the processor next, and gives what the answer does to the booking. */
+async function nextCall(ctx: Context, booking: Booking): Promise<Outcome> {
+  if (isBeingAccepted(booking)) return finishAccepting(ctx, booking);
+
   const key = booking.paymentId;
-  if (isBeingAccepted(booking)) {
-    const { status } = await viaAdapter(ctx, 'payments', (payments) => payments.capture(key));
-    if (status === 'authorized') throw new Error('The capture was neither made nor refused');
-    return (current) =>
-      isBeingAccepted(current)
-        ? applyMove(current, status === 'captured' ? 'accepted' : 'capture_failed', ctx.now())
-        : current;
-  }
-
   const refund = booking.refunds.find(({ status }) => status === 'pending');
-  if (refund) {
-    if (refund.amount)
-      await viaAdapter(ctx, 'payments', (payments) =>
-        payments.refund(key, `${key}_${refund.id}`, refund.amount),
-      );
-    return (current) => withRefundDone(current, refund.id, ctx.now());
+  if (refund?.amount) {
+    const { refunded } = await viaAdapter(ctx, 'payments', (payments) =>
+      payments.refund(key, `${key}_${refund.id}`, refund.amount),
+    );
+    const soFar = booking.refunds.filter((other) => other === refund || other.status === 'done');
+    if (refunded < sumOf(soFar, ({ amount }) => amount)) throw new Error('The refund was turned down');
   }
+  if (refund) return (current) => withRefundDone(current, refund.id, ctx.now());
 
-  const { status } = await viaAdapter(ctx, 'payments', (payments) => payments.void(key));
-  if (status !== 'voided' && status !== 'failed') throw new Error('The payment could not be voided');
-  return (current) => ({ ...current, paymentStatus: status, paymentOwedSince: null });
+  const undone = await undoPayment(ctx, key);
+  if (!undone) throw new Error('The processor does not know the payment');
+  const paymentStatus = undone.status === 'failed' ? 'failed' : 'voided';
+  return (current) => ({ ...current, paymentStatus, paymentOwedSince: null });
 }
 
 /** Brings the processor in line with what was decided for a booking. Running it twice at once does no harm. */

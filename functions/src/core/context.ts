@@ -29,7 +29,7 @@ export const stamp = (ctx: Context): string => ctx.now().toISOString();
 export const requireAdapter = <Name extends keyof Adapters>(ctx: Context, name: Name): Adapters[Name] =>
   (ctx.ports as Partial<Adapters>)[name] ?? refuse('not_configured', { adapter: name });
 
-export const viaAdapter = <Name extends keyof Adapters, Result>(
+export const viaAdapter = async <Name extends keyof Adapters, Result>(
   ctx: Context,
   name: Name,
   call: (adapter: Adapters[Name]) => Promise<Result>,

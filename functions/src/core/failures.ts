@@ -16,14 +16,27 @@ export const isPassing = (error: unknown): boolean =>
   (hasStatus(error, GrpcStatus.INVALID_ARGUMENT) &&
     /transaction (has expired|is invalid or closed)/i.test(String(error)));
 
+/** An adapter may put anything in an error's name or code, so only a bare word or a status number gets through. */
+const labelOf = (value: unknown) =>
+  ['string', 'number'].includes(typeof value) && /^([A-Za-z_/-]{1,60}|\d{1,3})$/.test(String(value))
+    ? value
+    : undefined;
+
 /** The one way an error is logged. Its message is left out, since libraries put addresses and tokens there. */
 export function logFailure(during: string, error: unknown): void {
-  const { name, message, stack, code } = Object(error) as Partial<Error> & { code?: unknown };
-  const frames = stack
-    ?.replace(String(message), '')
+  const { name, message, stack, code } = Object(error) as Record<string, unknown>;
+  const frames = String(stack)
+    .replace(String(message), '')
     .split('\n')
-    .filter((line) => /^\s+at /.test(line));
-  write({ severity: 'ERROR', message: `${during} failed`, error: name, code, frames: frames?.slice(0, 8) });
+    .filter((line) => /^\s+at .*:\d+:\d+\)?$/.test(line))
+    .slice(0, 8);
+  write({
+    severity: 'ERROR',
+    message: `${during} failed`,
+    error: labelOf(name),
+    code: labelOf(code),
+    frames,
+  });
 }
 
 /** For work that a sweep will finish if it fails now. Says whether it worked. */

@@ -24,6 +24,7 @@ export interface Payments {
   authorize(charge: Charge): Promise<PaymentRecord>;
   capture(key: string): Promise<PaymentRecord>;
   void(key: string): Promise<PaymentRecord>;
+  /** One that is turned down leaves `refunded` as it was, and is asked for again under the same `refundKey`. */
   refund(key: string, refundKey: string, amount: number): Promise<PaymentRecord>;
   lookUp(key: string): Promise<PaymentRecord | null>;
   /** Every payment, a page at a time, for reconciliation. */

@@ -1,14 +1,25 @@
 import pMap from 'p-map';
 import { wasCaptured, type Booking } from '@domain/bookings/booking';
-import { DAY, later } from '@domain/dates';
+import { DAY, later, type Instant } from '@domain/dates';
 import { sumOf } from '@domain/money/amounts';
 import { settle } from '@domain/money/refunds';
+import { holdsMoney, lookUpPayment } from '../bookings/processor';
 import { viaAdapter, type Context } from '../core/context';
 import { pagesOf } from '../core/paging';
 import { readAll, readQuery } from '../core/store';
+import type { PaymentRecord } from '../ports/payments';
 import { belongingTo, idsIn, unless, type Invariant } from './invariant';
 
-const lookUp = (ctx: Context, key: string) => viaAdapter(ctx, 'payments', (payments) => payments.lookUp(key));
+const FAILURES_WHEN_STUCK = 3;
+
+const isRecent = (ctx: Context, moment: Instant) => moment > later(ctx.now(), -DAY).toISOString();
+
+function agrees(booking: Booking, record: PaymentRecord | null): boolean {
+  if (record?.amount !== booking.total || record.currency !== booking.currency) return false;
+  // A capture that landed after its request had been given up is handed straight back.
+  if (booking.paymentStatus === 'voided' && record.status === 'refunded') return true;
+  return record.status === booking.paymentStatus && record.refunded === settle(booking).refunded;
+}
 
 const bookingsAt = async (ctx: Context, ids: string[]): Promise<Booking[]> =>
   (await readAll(ids.map((id) => ctx.store.bookings.doc(id)))).filter((booking) => booking !== undefined);
@@ -20,17 +31,11 @@ export const bookingsMatchTheProcessor: Invariant = {
     const judge = async (booking: Booking) => {
       // The two sides differ, rightly, while a call is owed. That is a fault only when it goes on.
       if (booking.paymentOwedSince)
-        return unless(booking.id, {
-          payment_stuck: booking.paymentOwedSince > later(ctx.now(), -DAY).toISOString(),
-        });
-      const record = await lookUp(ctx, booking.paymentId);
+        return unless(booking.id, { payment_stuck: isRecent(ctx, booking.paymentOwedSince) });
+      const record = await lookUpPayment(ctx, booking.paymentId);
       const wasConfirmed = booking.timeline.some(({ type }) => type === 'booked' || type === 'accepted');
       return unless(booking.id, {
-        payment_differs:
-          record?.status === booking.paymentStatus &&
-          record.amount === booking.total &&
-          record.currency === booking.currency &&
-          record.refunded === settle(booking).refunded,
+        payment_differs: agrees(booking, record),
         status_unpaid:
           wasConfirmed === wasCaptured(booking) &&
           (booking.status === 'requested') === (booking.paymentStatus === 'authorized'),
@@ -47,18 +52,33 @@ export const chargesHaveBookings: Invariant = {
     let cursor: string | null = null;
     do {
       const page = await list(cursor);
-      yield page.records
-        .filter(({ status }) => status === 'authorized' || status === 'captured')
-        .map(({ key }) => key);
+      yield page.records.filter(holdsMoney).map(({ key }) => key);
       cursor = page.next;
     } while (cursor);
   },
   async check(ctx, keys) {
     const holds = await readAll(keys.map((key) => ctx.store.holds.doc(key)));
     const bookings = await readAll(keys.map((key) => ctx.store.bookings.doc(key)));
-    return keys.flatMap((key, index) =>
-      unless(key, { charge_without_booking: Boolean(bookings[index] ?? holds[index]?.sweepAt) }),
-    );
+    const unexplained = keys.filter((_, index) => !bookings[index] && !holds[index]?.sweepAt);
+    const judge = async (key: string) =>
+      unless(key, { charge_without_booking: !holdsMoney(await lookUpPayment(ctx, key)) });
+    return (await pMap(unexplained, judge, { concurrency: 8 })).flat();
+  },
+};
+
+export const holdsGetSettled: Invariant = {
+  name: 'payments',
+  subjects: (ctx) => idsIn(ctx.store.holds),
+  async check(ctx, ids) {
+    const holds = await readAll(ids.map((id) => ctx.store.holds.doc(id)));
+    const judge = async (id: string, index: number) => {
+      const hold = holds[index];
+      if (!hold?.sweepAt || isRecent(ctx, hold.sweepAt)) return [];
+      return unless(id, {
+        payment_stuck: hold.state !== 'open' && !holdsMoney(await lookUpPayment(ctx, id)),
+      });
+    };
+    return (await pMap(ids, judge, { concurrency: 8 })).flat();
   },
 };
 
@@ -67,13 +87,17 @@ export const everyUnitIsPlaced: Invariant = {
   name: 'split',
   subjects: (ctx) => idsIn(ctx.store.bookings),
   async check(ctx, ids) {
-    const bookings = (await bookingsAt(ctx, ids)).filter(wasCaptured);
+    const bookings = await bookingsAt(ctx, ids);
     const underWay = await readQuery(belongingTo(ctx.store.bookingEvents, 'bookingId', ids));
     const payouts = await readQuery(belongingTo(ctx.store.payouts, 'bookingId', ids));
     const settlements = await readAll(bookings.map(({ id }) => ctx.store.settlements.doc(id)));
 
     return bookings.flatMap((booking, index) => {
-      if (booking.paymentOwedSince || underWay.some(({ bookingId }) => bookingId === booking.id)) return [];
+      const events = underWay.filter(({ bookingId }) => bookingId === booking.id);
+      if (events.length || booking.paymentOwedSince || !wasCaptured(booking))
+        return unless(booking.id, {
+          event_stuck: events.every(({ failures = 0 }) => failures < FAILURES_WHEN_STUCK),
+        });
       const { refunded, donation, platformPart } = settle(booking);
       const toHost =
         (settlements[index]?.expected ?? 0) +

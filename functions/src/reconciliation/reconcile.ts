@@ -1,23 +1,28 @@
+import { write } from 'firebase-functions/logger';
 import type { Finding, Reconciliation } from '@domain/support/records';
 import { stamp, type Context } from '../core/context';
-import { attempt } from '../core/failures';
+import { attempt, logFailure } from '../core/failures';
 import { indexHasNoStrays, listingsAreIndexed, ratingsMatchReviews } from './catalogue';
-import type { Invariant } from './invariant';
+import type { Invariant, Problem } from './invariant';
 import {
   balancesMatchLedgers,
   bookingsMatchTheProcessor,
   chargesHaveBookings,
   everyUnitIsPlaced,
+  holdsGetSettled,
 } from './money';
 import { bookingsHoldTheirNights, calendarsAreSound } from './nights';
 
 const FINDINGS_KEPT = 200;
+// More than this is an outage and not a bad record, and waiting out each time-out would use up the job's time.
+const MOST_UNCHECKED = 10;
 
 const invariants = [
   calendarsAreSound,
   bookingsHoldTheirNights,
   bookingsMatchTheProcessor,
   chargesHaveBookings,
+  holdsGetSettled,
   everyUnitIsPlaced,
   balancesMatchLedgers,
   ratingsMatchReviews,
@@ -26,12 +31,28 @@ const invariants = [
 ];
 
 async function* findingsOf(ctx: Context, { name, subjects, check }: Invariant): AsyncGenerator<Finding> {
+  let unchecked = 0;
+  /** Halves a page that fails, so that a record that cannot be checked hides none of the others. */
+  async function checkAround(ids: string[]): Promise<Problem[]> {
+    const [first] = ids;
+    if (first === undefined) return [];
+    try {
+      return await check(ctx, ids);
+    } catch (error) {
+      const middle = Math.floor(ids.length / 2);
+      if (middle)
+        return [...(await checkAround(ids.slice(0, middle))), ...(await checkAround(ids.slice(middle)))];
+      unchecked += 1;
+      if (unchecked > MOST_UNCHECKED) throw error;
+      logFailure('checking a record', error);
+      return [{ subjectId: first, problem: 'not_checked' }];
+    }
+  }
+
   for await (const ids of subjects(ctx)) {
-    const suspects = ids.length ? await check(ctx, ids) : [];
+    const suspects = await checkAround(ids);
     // People keep booking while this runs, so only what is still wrong at a second look is reported.
-    const confirmed = suspects.length
-      ? await check(ctx, [...new Set(suspects.map(({ subjectId }) => subjectId))].sort())
-      : [];
+    const confirmed = await checkAround([...new Set(suspects.map(({ subjectId }) => subjectId))].sort());
     for (const problem of confirmed) yield { invariant: name, ...problem };
   }
 }
@@ -59,5 +80,6 @@ export const latestReconciliation = (ctx: Context) => ctx.store.reconciliations.
 export async function reconcile(ctx: Context) {
   const result = await checkInvariants(ctx);
   await latestReconciliation(ctx).set(result);
+  if (result.total) write({ severity: 'ERROR', message: 'The books do not agree', findings: result.total });
   return { findings: result.total };
 }

@@ -2,7 +2,7 @@ import { awardFor } from '@domain/bookings/booking';
 import { refuse } from '@domain/errors';
 import { CASHBACK_MINIMUM, worthOfPoints } from '@domain/money/points';
 import type { Voucher } from '@domain/rewards/records';
-import { pageOfGroup } from '../bookings/queries';
+import { bookingsOf } from '../bookings/queries';
 import type { Handler } from '../core/callers';
 import { stamp } from '../core/context';
 import { derivedId } from '../core/ids';
@@ -15,11 +15,11 @@ import { postPoints } from './ledger';
 export const getRewards: Handler<'getRewards'> = async (ctx, _, { uid }) => {
   const [user, upcoming, givenByMe, givenByAll] = await Promise.all([
     need(ctx.store.users.doc(uid)),
-    pageOfGroup(ctx, 'guest', uid, 'upcoming'),
+    readQuery(bookingsOf(ctx, 'guest', uid, ['confirmed']).orderBy('checkIn')),
     donationsOf(ctx, [uid]),
     donationsOfAll(ctx),
   ]);
-  const toCome = upcoming.items.map((booking) => ({
+  const toCome = upcoming.map((booking) => ({
     bookingId: booking.id,
     points: awardFor(booking).total,
   }));
@@ -56,7 +56,7 @@ export const redeemVoucher: Handler<'redeemVoucher'> = (ctx, { offerId, requestI
     const entryId = derivedId('voucher', uid, requestId);
     const [user, offer] = await readAll([users.doc(uid), voucherOffers.doc(offerId)], tx);
     const [earlier] = await readQuery(vouchers.where('entryId', '==', entryId), tx);
-    if (earlier) return { voucher: earlier };
+    if (earlier) return earlier.offerId === offerId ? { voucher: earlier } : refuse('request_reused');
 
     if (!offer || !user) refuse('not_found');
     const [free] = await readQuery(
@@ -76,13 +76,13 @@ export const redeemVoucher: Handler<'redeemVoucher'> = (ctx, { offerId, requestI
 
 export const redeemCashback: Handler<'redeemCashback'> = (ctx, { points, requestId }, { uid }) =>
   ctx.db.runTransaction(async (tx) => {
-    const { payouts, users, payoutDetails } = ctx.store;
+    const { payouts, pointsEntries, users, payoutDetails } = ctx.store;
     const id = derivedId('cashback', uid, requestId);
-    const [earlier, user, details] = await readAll(
-      [payouts.doc(id), users.doc(uid), payoutDetails.doc(uid)],
+    const [earlier, spent, user, details] = await readAll(
+      [payouts.doc(id), pointsEntries.doc(id), users.doc(uid), payoutDetails.doc(uid)],
       tx,
     );
-    if (earlier) return { payout: earlier };
+    if (earlier) return spent?.delta === -points ? { payout: earlier } : refuse('request_reused');
 
     if (points < CASHBACK_MINIMUM) refuse('cashback_too_small', { minimum: CASHBACK_MINIMUM });
     if (!user || user.pointsBalance < points) refuse('points_too_few');

@@ -14,12 +14,14 @@ export function postPoints(
   postings: Posting[],
 ): void {
   const moving = postings.filter(({ delta }) => delta !== 0);
+  // One time for all, so that nothing can sort between an award and its bonus.
+  const createdAt = stamp(ctx);
   for (const posting of moving)
     tx.create(ctx.store.pointsEntries.doc(posting.id), {
       ...posting,
       userId,
       bookingId,
-      createdAt: stamp(ctx),
+      createdAt,
     });
   if (moving.length)
     tx.update(ctx.store.users.doc(userId), {
