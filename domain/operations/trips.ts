@@ -98,6 +98,8 @@ export const tripOperations = {
   setTripPrivacy: acts('member', 120, ofBooking.extend({ keepPrivate: z.boolean() })).gives(),
   listTrips: reads('member', paged.extend({ group: z.enum(tripGroupNames) })).gives<Page<Booking>>(),
   getBooking: reads('member', ofBooking).gives<BookingView>(),
+  /** A calendar file that gives the dates and nothing else away. */
+  getTripEvent: reads('member', ofBooking).gives<{ ics: string }>(),
 
   listInvoices: reads('member', ofBooking).gives<{ invoices: Invoice[] }>(),
   openInvoice: acts('member', 200, z.object({ invoiceId: id })).gives<{

@@ -1,10 +1,13 @@
 import { FieldPath, FieldValue } from 'firebase-admin/firestore';
 import { addressState, isBeingAccepted } from '@domain/bookings/booking';
 import { applyMove, owingPayment } from '@domain/bookings/changes';
+import { rangeOf } from '@domain/bookings/stayRules';
 import { refuse } from '@domain/errors';
+import { NEUTRAL_DESCRIPTOR } from '@domain/money/quote';
 import { personOf, usersById } from '../accounts/accounts';
 import type { Handler } from '../core/callers';
 import { stamp } from '../core/context';
+import { derivedId } from '../core/ids';
 import { need, read } from '../core/store';
 import { cancel } from './cancel';
 import { checkOut } from './checkout';
@@ -73,4 +76,16 @@ export const getBooking: Handler<'getBooking'> = async (ctx, { bookingId }, { ui
     arrival,
     now: stamp(ctx),
   };
+};
+
+export const getTripEvent: Handler<'getTripEvent'> = async (ctx, { bookingId }, { uid }) => {
+  const booking = await need(ctx.store.bookings.doc(bookingId));
+  // Each party's event has its own id, so that a calendar service cannot tell that the two belong together.
+  const event = {
+    uid: derivedId('trip event', bookingId, roleIn(booking, uid)),
+    range: rangeOf(booking),
+    summary: NEUTRAL_DESCRIPTOR,
+  };
+  const { writeCalendar } = await import('../calendars/ical/write');
+  return { ics: writeCalendar([event], ctx.now()) };
 };
