@@ -15,7 +15,11 @@ export default defineConfig({
       },
       {
         extends: true,
-        test: { name: 'emulator', include: ['test/{rules,functions,contracts,resilience}/**/*.test.ts'] },
+        test: {
+          name: 'emulator',
+          include: ['test/{rules,functions,contracts,resilience}/**/*.test.ts'],
+          setupFiles: ['test/support/indexGuard.ts'],
+        },
       },
     ],
   },
