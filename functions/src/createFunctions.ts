@@ -1,5 +1,3 @@
-import { Readable } from 'node:stream';
-import { pipeline } from 'node:stream/promises';
 import { onDocumentCreated, onDocumentWritten } from 'firebase-functions/firestore';
 import {
   HttpsError,
@@ -7,7 +5,6 @@ import {
   onRequest,
   type CallableOptions,
   type FunctionsErrorCode,
-  type Request,
 } from 'firebase-functions/https';
 import { info } from 'firebase-functions/logger';
 import { onSchedule } from 'firebase-functions/scheduler';
@@ -16,8 +13,9 @@ import type { Endpoint } from '@domain/operations/endpoints';
 import { DAILY, jobs, triggers } from './background';
 import type { Settings } from './core/context';
 import { logFailure } from './core/failures';
+import { networkOf } from './core/network';
 import { dispatch } from './dispatch';
-import { serveFile } from './fileRoutes';
+import { answerWithFile } from './fileResponse';
 import { contextSource } from './openContext';
 import type { Ports } from './ports';
 
@@ -33,10 +31,6 @@ const statuses: Partial<Record<ErrorCode, FunctionsErrorCode>> = {
   busy: 'aborted',
   unexpected: 'internal',
 };
-
-/** Google's front end appends the address it saw. Anything before that came from the caller and may be forged. */
-const addressOf = (request: Request) =>
-  request.get('x-forwarded-for')?.split(',').pop()?.trim() ?? request.ip ?? '';
 
 /** The runtime logs what is thrown at it, so it is given an error that says nothing. */
 async function inBackground(name: string, work: () => Promise<unknown>): Promise<void> {
@@ -55,7 +49,7 @@ export function createFunctions(ports: Ports, settings: Settings) {
     onCall({ cpu: 1, ...options }, async ({ data, auth, rawRequest }) => {
       try {
         return await dispatch(await context(), endpoint, data, {
-          ip: addressOf(rawRequest),
+          ip: networkOf(rawRequest.get('x-forwarded-for') ?? rawRequest.ip ?? ''),
           token: auth?.token,
         });
       } catch (error) {
@@ -67,26 +61,9 @@ export function createFunctions(ports: Ports, settings: Settings) {
       }
     });
 
-  const files = onRequest({ cpu: 1, memory: '1GiB', timeoutSeconds: 300 }, async (request, response) => {
-    response.set({
-      'Access-Control-Allow-Origin': '*',
-      'X-Content-Type-Options': 'nosniff',
-      'Cache-Control': 'private, no-store',
-    });
-    try {
-      const { token } = request.query;
-      const { type, body, isPublic } = await serveFile(
-        await context(),
-        request.path,
-        typeof token === 'string' ? token : '',
-      );
-      if (isPublic) response.set('Cache-Control', 'public, max-age=86400, immutable');
-      await pipeline(Readable.from(body), response.type(type));
-    } catch (error) {
-      if (!isRefusal(error) && !response.destroyed) logFailure('files', error);
-      if (!response.headersSent) response.sendStatus(isRefusal(error) ? 404 : 500);
-    }
-  });
+  const files = onRequest({ cpu: 1, memory: '1GiB', timeoutSeconds: 300 }, async (request, response) =>
+    answerWithFile(await context(), request, response),
+  );
 
   const triggered = Object.entries(triggers).map(([name, { document, on, run }]) => {
     const options = { document, retry: true, memory: '512MiB', timeoutSeconds: 180 } as const;
@@ -105,18 +82,20 @@ export function createFunctions(ports: Ports, settings: Settings) {
       timeZone: 'UTC',
       memory: '1GiB',
       timeoutSeconds: 1800,
+      // A daily job is tried again after 5, 10 and 20 minutes. The others come round soon enough.
       retryCount: everyMinutes === DAILY ? 3 : 0,
+      minBackoffSeconds: 300,
     } as const;
-    return [
-      name,
-      onSchedule(options, () =>
-        inBackground(name, async () => info(`${name} ran`, await run(await context()))),
-      ),
-    ] as const;
+    const work = async () => {
+      const tally: { failed?: number } = Object(await run(await context()));
+      info(`${name} ran`, tally);
+      if (tally.failed) throw new Error('Some records were left undone');
+    };
+    return [name, onSchedule(options, () => inBackground(name, work))] as const;
   });
 
   return {
-    api: callable('api', { memory: '512MiB', timeoutSeconds: 120 }),
+    api: callable('api', { memory: '1GiB', timeoutSeconds: 120 }),
     search: callable('search', { memory: '512MiB' }),
     // Few at a time, and apart from payments: decoding a large photo takes a great deal of memory.
     media: callable('media', { memory: '2GiB', concurrency: 2, timeoutSeconds: 120 }),

@@ -23,10 +23,14 @@ function withListsCut(input: unknown): unknown {
   );
 }
 
+/** JSON can carry half of a surrogate pair, and Firestore cannot store one. */
+const isWellFormed = (value: unknown): boolean =>
+  typeof value === 'string' ? !/\p{Cs}/u.test(value) : Object.values(value ?? {}).every(isWellFormed);
+
 function parseInput(schema: z.ZodType, input: unknown): unknown {
   const result = schema.safeParse(withListsCut(input ?? {}));
   const issue = result.error?.issues[0];
-  if (!issue) return result.data;
+  if (!issue) return isWellFormed(result.data) ? result.data : refuse('invalid_input');
   return refuse(isErrorCode(issue.message) ? issue.message : 'invalid_input', {
     field: issue.path.join('.'),
     ...(issue.code === 'too_big' && { limit: Number(issue.maximum) }),
