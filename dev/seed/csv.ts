@@ -1,4 +1,3 @@
-import { parse } from 'csv-parse/sync';
 import { mergeRanges, plusDays, type StayDate } from '@domain/dates';
 import { limits } from '@domain/limits';
 import type { CalendarBlock } from '@domain/listings/calendar';
@@ -9,56 +8,32 @@ import { NO_REPUTATION } from '@domain/listings/listing';
 import { isCurrency } from '@domain/money/currencies';
 import { readAmount } from '@domain/money/typed';
 import { derivedId, shardOf } from '@server/core/ids';
-import { SetupProblem } from '../servers/prerequisites';
+import { plain, rowsOf, type Cell } from './csvRows';
 import { diceFrom, type Dice } from './dice';
 import { inventDraft, type SampleStay } from './stays';
 
 const REQUIRED = ['city', 'countryCode', 'currency', 'lat', 'lng', 'roomType', 'price'];
 const YEAR = 365;
-const kinds: Record<string, StayKind> = {
-  entirehomeapt: 'entire',
-  privateroom: 'private_room',
-  sharedroom: 'shared_room',
-  hotelroom: 'hotel_room',
-};
-const answers: Record<string, boolean> = {
-  true: true,
-  t: true,
-  yes: true,
-  1: true,
-  false: false,
-  f: false,
-  no: false,
-  0: false,
-};
+const kinds = new Map<string, StayKind>([
+  ['entirehomeapt', 'entire'],
+  ['privateroom', 'private_room'],
+  ['sharedroom', 'shared_room'],
+  ['hotelroom', 'hotel_room'],
+]);
+const answers = new Map([
+  ...['true', 't', 'yes', '1'].map((word) => [word, true] as const),
+  ...['false', 'f', 'no', '0'].map((word) => [word, false] as const),
+]);
 
-const plain = (text: string) => text.toLowerCase().replace(/[^a-z0-9]/g, '');
-type Cell = (column: string) => string;
+const withoutExponent = (text: string) =>
+  /^[+-]?\d+([.,]\d+)?e[+-]?\d+$/i.test(text) ? String(Number(text.replace(',', '.'))) : text;
 
-function rowsOf(text: string): Cell[] {
-  const lines = text.split(/\r\n|\r|\n/);
-  const start = lines.findIndex((line) =>
-    REQUIRED.every((column) =>
-      line
-        .split(/[,;\t|]/)
-        .map(plain)
-        .includes(plain(column)),
-    ),
-  );
-  const delimiter = lines[start]?.match(/[,;\t|]/)?.[0];
-  if (!delimiter) throw new SetupProblem(`No row names the columns ${REQUIRED.join(', ')}.`);
-  const records = parse<Record<string, string>>(lines.slice(start).join('\n'), {
-    delimiter,
-    bom: true,
-    trim: true,
-    relax_column_count: true,
-    skip_empty_lines: true,
-    skip_records_with_empty_values: true,
-    columns: (header: string[]) => header.map(plain),
-  });
-  return records.map(
-    (record) => (column) => record[plain(column)]?.normalize('NFC').replace(/\s+/g, ' ').trim() ?? '',
-  );
+/** Alone, 1,429 could be a fraction. The row's latitude shows which mark this file uses for those. */
+function figureIn(cell: Cell, column: string): string {
+  const figure = withoutExponent(cell(column));
+  const decimalMark = /\d([.,])\d/.exec(cell('lat'))?.[1];
+  const mark = /^\D*[1-9]\d{0,2}([.,])\d{3}\D*$/.exec(figure)?.[1];
+  return mark && decimalMark && mark !== decimalMark ? figure.replace(mark, '') : figure;
 }
 
 /** Up to three stretches, at random, that add up to the nights that are not open. */
@@ -76,14 +51,25 @@ function inventBlocks(dice: Dice, openNights: number, today: StayDate): Calendar
 }
 
 /** Gives the stay, or the reason why the row cannot be one. */
-function stayOf(cell: Cell, id: string, hostIds: string[], today: StayDate): SampleStay | string {
+function stayOf(
+  cell: Cell,
+  seen: Map<string, number>,
+  hostIds: string[],
+  today: StayDate,
+): SampleStay | string {
+  const pin = parseCoordinates(['lat', 'lng'].map(cell).map(withoutExponent).join('; '));
+  if (!pin) return 'unreadable place';
+  // The id comes from the place and not from the row's number, so a file that was saved again adds nothing twice.
+  const place = `${pin.lat.toFixed(7)} ${pin.lng.toFixed(7)}`;
+  seen.set(place, (seen.get(place) ?? 0) + 1);
+  const id = derivedId(place, String(seen.get(place))).slice(0, 20);
   const dice = diceFrom(shardOf(id, 2 ** 31));
   const count = (column: string, otherwise: number) => {
-    const typed = readAmount(cell(column) || String(otherwise), 0);
+    const typed = readAmount(figureIn(cell, column) || String(otherwise), 0);
     return typed.fault ? NaN : typed.amount;
   };
   const [kind, currency, countryCode] = [
-    kinds[plain(cell('roomType'))],
+    kinds.get(plain(cell('roomType'))),
     cell('currency').toUpperCase(),
     cell('countryCode').toUpperCase(),
   ];
@@ -92,12 +78,11 @@ function stayOf(cell: Cell, id: string, hostIds: string[], today: StayDate): Sam
     count('reviewCount', 0),
     count('availability365', YEAR),
   ];
-  const pin = parseCoordinates(`${cell('lat')}; ${cell('lng')}`);
-  const instantBook = cell('instantBook') ? answers[plain(cell('instantBook'))] : dice.chance(0.7);
+  const instantBook = cell('instantBook') ? answers.get(plain(cell('instantBook'))) : dice.chance(0.7);
 
   if (!kind) return 'unknown room type';
   if (!isCurrency(currency)) return 'unknown currency';
-  if (!pin || !/^[A-Z]{2}$/.test(countryCode)) return 'unreadable place';
+  if (!/^[A-Z]{2}$/.test(countryCode)) return 'unreadable place';
   if (instantBook === undefined) return 'instantBook is neither true nor false';
   if (!(minNights >= 1 && reviews >= 0 && openNights <= YEAR)) return 'unreadable count';
   if (minNights > limits.nights) return `shortest stay over ${limits.nights} nights`;
@@ -111,8 +96,8 @@ function stayOf(cell: Cell, id: string, hostIds: string[], today: StayDate): Sam
     instantBook,
     title: (district ? `${invented.title}, ${district}` : invented.title).slice(0, limits.title),
     tips: invented.tips.slice(0, 1),
-    nightlyPrice: cell('price'),
-    cleaningFee: cell('cleaningFee'),
+    nightlyPrice: figureIn(cell, 'price'),
+    cleaningFee: figureIn(cell, 'cleaningFee'),
     taxPercent: '',
     maxNights: limits.nights,
   };
@@ -134,15 +119,11 @@ function stayOf(cell: Cell, id: string, hostIds: string[], today: StayDate): Sam
 export function staysInCsv(text: string, hostIds: string[], today: StayDate) {
   const stays: SampleStay[] = [];
   const skipped: Record<string, number> = {};
-  rowsOf(text).forEach((cell, index) => {
-    const stay = stayOf(
-      cell,
-      derivedId(String(index), ...['city', 'lat', 'lng'].map(cell).map(plain)).slice(0, 20),
-      hostIds,
-      today,
-    );
+  const seen = new Map<string, number>();
+  for (const cell of rowsOf(text, REQUIRED)) {
+    const stay = cell ? stayOf(cell, seen, hostIds, today) : 'more cells than columns';
     if (typeof stay === 'string') skipped[stay] = (skipped[stay] ?? 0) + 1;
     else stays.push(stay);
-  });
+  }
   return { stays, skipped };
 }
