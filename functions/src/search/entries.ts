@@ -1,11 +1,10 @@
-import { dayNumber, mergeRanges } from '@domain/dates';
-import type { CalendarBlock } from '@domain/listings/calendar';
+import { dayNumber, mergeRanges, type DateRange } from '@domain/dates';
 import type { Listing } from '@domain/listings/listing';
 import { pick } from '@domain/pick';
 import { cardOf } from '@domain/search/search';
 
 /** All that search needs of a stay, its card included, so that results cost no further reads. */
-export const entryOf = (listing: Listing, blocks: readonly CalendarBlock[]) => ({
+export const entryOf = (listing: Listing, blocks: readonly DateRange[]) => ({
   card: cardOf(listing),
   ...pick(listing, 'cleaningFee', 'taxBasisPoints', 'taxPerGuestNight', 'amenities', 'childrenWelcome'),
   ...pick(
@@ -25,7 +24,17 @@ export const entryOf = (listing: Listing, blocks: readonly CalendarBlock[]) => (
 
 export type Entry = ReturnType<typeof entryOf>;
 
-/** What has changed since a head's pages were written, by listing. Null is a stay that has left. */
+export const toLines = (entries: readonly Entry[]): Buffer =>
+  Buffer.from(entries.map((entry) => `${JSON.stringify(entry)}\n`).join(''));
+
+export const fromLines = (lines: Buffer): Entry[] =>
+  lines
+    .toString()
+    .split('\n')
+    .slice(0, -1)
+    .map((line) => JSON.parse(line));
+
+/** New entries, by listing. Null is a stay that has left. */
 export type Changes = Record<string, Entry | null>;
 
 export const changedEntries = (changes: Changes): Entry[] =>

@@ -11,47 +11,42 @@ import { personOf } from '../accounts/accounts';
 import type { Handler } from '../core/callers';
 import type { Context } from '../core/context';
 import { readAll } from '../core/store';
-import type { Candidate } from './candidates';
-import { clustersOf } from './clusters';
+import { clusterCollector } from './clusters';
+import type { Entry } from './entries';
 import { regionIsNear } from './layout';
 import { datesIn, matcherFor } from './matching';
-import { nextPage } from './ranking';
-import { readRegions } from './reader';
+import { pageCollector } from './ranking';
+import { scanRegions, type Collector, type RegionChoice } from './reader';
 
-async function findStays(ctx: Context, criteria: Criteria): Promise<Candidate[]> {
+function findStays<Result>(ctx: Context, criteria: Criteria, newCollector: () => Collector<Result>) {
   const { countryCode, radiusKm } = criteria;
-  const matches = matcherFor(criteria, ctx.now());
-  const shards = await readRegions(
-    ctx,
-    (region, countries) =>
-      (!countryCode || countries.includes(countryCode)) && regionIsNear(region, criteria, radiusKm),
-  );
-  const found: Candidate[] = [];
-  for (const shard of shards) for (const stay of shard) if (matches(stay)) found.push(stay);
-  return found;
+  const inReach: RegionChoice = (region, countries) =>
+    (!countryCode || countries.includes(countryCode)) && regionIsNear(region, criteria, radiusKm);
+  return scanRegions(ctx, inReach, matcherFor(criteria, ctx.now()), newCollector);
 }
 
-function cardMaker(criteria: Criteria): (stay: Candidate) => StayCard {
+function cardMaker(criteria: Criteria): (entry: Entry) => StayCard {
   const dates = datesIn(criteria);
-  return ({ entry }) =>
-    dates
-      ? {
-          ...entry.card,
-          total: makeQuote({ ...entry, ...entry.card }, nightsOf(dates), criteria.guests ?? 1).total,
-        }
-      : entry.card;
+  if (!dates) return ({ card }) => card;
+  const [nights, guests] = [nightsOf(dates), criteria.guests ?? 1];
+  return ({ card, cleaningFee, taxBasisPoints, taxPerGuestNight }) => {
+    const { currency, nightlyPrice } = card;
+    const pricing = { currency, nightlyPrice, cleaningFee, taxBasisPoints, taxPerGuestNight };
+    return { ...card, total: makeQuote(pricing, nights, guests).total };
+  };
 }
 
 export const ping: Handler<'ping'> = async () => {};
 
 export const searchStays: Handler<'searchStays'> = async (ctx, input) => {
-  const found = await findStays(ctx, input);
-  const { page, next } = nextPage(found, input.sort ?? 'recommended', input, input.cursor);
-  return { total: found.length, stays: page.map(cardMaker(input)), next };
+  const { total, page, next } = await findStays(ctx, input, () =>
+    pageCollector(input.sort ?? 'recommended', input, input.cursor),
+  );
+  return { total, stays: page.map(cardMaker(input)), next };
 };
 
 export const mapStays: Handler<'mapStays'> = async (ctx, input) => ({
-  clusters: clustersOf(await findStays(ctx, input), input.view, cardMaker(input)),
+  clusters: await findStays(ctx, input, () => clusterCollector(input.view, cardMaker(input))),
 });
 
 export const getStay: Handler<'getStay'> = async (ctx, { listingId }, { token }) => {

@@ -2,7 +2,7 @@ import { KM_PER_DEGREE, wrapLongitude, type Point } from '@domain/geo';
 import type { Context } from '../core/context';
 
 const REGION_DEGREES = 6;
-const STAYS_PER_HEAD = 1_500;
+const STAYS_PER_HEAD = 1_250;
 const MOST_HEADS = 16;
 
 /** Which regions have stays. It changes only when a region gains heads or a country. */

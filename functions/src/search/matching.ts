@@ -5,8 +5,7 @@ import { KM_PER_DEGREE, type Point } from '@domain/geo';
 import { toDollars } from '@domain/money/currencies';
 import type { Criteria } from '@domain/operations/search';
 import { wallClock } from '@domain/zones';
-import { amenityBits, vectorOf, type Candidate } from './candidates';
-import type { Entry } from './entries';
+import { amenityBits, vectorOf, type OfStay } from './table';
 
 export function datesIn({ checkIn, checkOut }: Criteria): StayDates | null {
   if (!checkIn && !checkOut) return null;
@@ -14,16 +13,18 @@ export function datesIn({ checkIn, checkOut }: Criteria): StayDates | null {
 }
 
 /** Grows with the distance from a point: the square of the chord through the Earth. */
-export function separationFrom(point: Point): (stay: Candidate) => number {
+export function separationFrom(point: Point): OfStay<number> {
   const { x, y, z } = vectorOf(point);
-  return (stay) => {
-    const [dx, dy, dz] = [stay.x - x, stay.y - y, stay.z - z];
+  return (table, row) => {
+    const dx = table.x[row]! - x;
+    const dy = table.y[row]! - y;
+    const dz = table.z[row]! - z;
     return dx * dx + dy * dy + dz * dz;
   };
 }
 
 /** The rules of `objectionTo`, on day numbers, since it runs for every stay in a city. */
-function bookableFor({ checkIn, checkOut }: StayDates, now: Date): (entry: Entry) => boolean {
+function bookableFor({ checkIn, checkOut }: StayDates, now: Date): OfStay<boolean> {
   const [first, end] = [dayNumber(checkIn), dayNumber(checkOut)];
   const clocks = new Map<string, { daysAhead: number; hour: number }>();
   const clockIn = (timeZone: string) => {
@@ -33,18 +34,24 @@ function bookableFor({ checkIn, checkOut }: StayDates, now: Date): (entry: Entry
     return clock;
   };
 
-  return (entry) => {
-    if (end - first < entry.minNights || end - first > entry.maxNights) return false;
-    const { taken } = entry;
-    for (let index = 0; index < taken.length && (taken[index] as number) < end; index += 2) {
-      if ((taken[index + 1] as number) > first) return false;
+  return (table, row) => {
+    if (end - first < table.minNights[row]! || end - first > table.maxNights[row]!) return false;
+    const { taken, takenStart } = table;
+    for (let index = takenStart[row]!; index < takenStart[row + 1]! && taken[index]! < end; index += 2) {
+      if (taken[index + 1]! > first) return false;
     }
-    const clock = clocks.get(entry.timeZone) ?? clockIn(entry.timeZone);
-    return clock.daysAhead >= daysOfNotice(entry, clock.hour);
+    const timeZone = table.timeZone[row]!;
+    const clock = clocks.get(timeZone) ?? clockIn(timeZone);
+    const rules = {
+      instantBook: table.instantBook[row]!,
+      noticeDays: table.noticeDays[row]!,
+      sameDayCutoff: table.sameDayCutoff[row]!,
+    };
+    return clock.daysAhead >= daysOfNotice(rules, clock.hour);
   };
 }
 
-export function matcherFor(criteria: Criteria, now: Date): (stay: Candidate) => boolean {
+export function matcherFor(criteria: Criteria, now: Date): OfStay<boolean> {
   const {
     price,
     countryCode,
@@ -67,21 +74,18 @@ export function matcherFor(criteria: Criteria, now: Date): (stay: Candidate) => 
   const required = amenityBits(criteria.amenities ?? []) | (clothingOptional ? nudity : 0);
   const unwanted = clothingOptional === false ? nudity : 0;
 
-  return (stay) => {
-    if ((stay.amenityBits & required) !== required || stay.amenityBits & unwanted) return false;
-    if (stay.dollars < cheapest || stay.dollars > dearest || separation(stay) > reach) return false;
-    const { entry } = stay;
-    if (guests && entry.maxGuests < guests) return false;
-    if (
-      (childrenWelcome && !entry.childrenWelcome) ||
-      (lgbtqOwned && !entry.lgbtqOwned) ||
-      (instantOnly && !entry.instantBook)
-    )
-      return false;
-    if (countryCode && entry.card.countryCode !== countryCode) return false;
-    if (minRating && entry.card.ratingAvg < minRating) return false;
-    if (kinds?.length && !kinds.includes(entry.card.kind)) return false;
-    if (styles?.length && !(entry.card.style && styles.includes(entry.card.style))) return false;
-    return !bookable || bookable(entry);
+  return (table, row) => {
+    if ((table.amenityBits[row]! & required) !== required || table.amenityBits[row]! & unwanted) return false;
+    if (table.dollars[row]! < cheapest || table.dollars[row]! > dearest) return false;
+    if (separation(table, row) > reach) return false;
+    if (guests && table.maxGuests[row]! < guests) return false;
+    if (childrenWelcome && !table.childrenWelcome[row]) return false;
+    if (lgbtqOwned && !table.lgbtqOwned[row]) return false;
+    if (instantOnly && !table.instantBook[row]) return false;
+    if (countryCode && table.countryCode[row] !== countryCode) return false;
+    if (minRating && table.ratingAvg[row]! < minRating) return false;
+    if (kinds?.length && !kinds.includes(table.kind[row]!)) return false;
+    if (styles?.length && !(table.style[row] && styles.includes(table.style[row]))) return false;
+    return !bookable || bookable(table, row);
   };
 }

@@ -3,7 +3,7 @@ import type { DocumentData, DocumentSnapshot, WriteBatch } from 'firebase-admin/
 import type { Context } from '../core/context';
 import { randomId } from '../core/ids';
 import { readAll } from '../core/store';
-import type { Entry } from './entries';
+import { toLines, type Entry } from './entries';
 import type { Head } from './layout';
 
 const PAGE_BYTES = 900_000;
@@ -14,13 +14,14 @@ export class IndexMoved extends Error {}
 const pageRefs = (ctx: Context, headId: string, pages: number) =>
   Array.from({ length: pages }, (_, page) => ctx.store.searchPages.doc(`${headId}_${page}`));
 
-export async function readPages(ctx: Context, headId: string, head: Head): Promise<Entry[]> {
+/** Gives the entries as `toLines` wrote them. */
+export async function readPages(ctx: Context, headId: string, head: Head): Promise<Buffer> {
   const pages = await readAll(pageRefs(ctx, headId, head.pages));
   const parts = pages.map((page) => {
     if (page?.version !== head.version) throw new IndexMoved();
     return page.bytes;
   });
-  return JSON.parse(gunzipSync(Buffer.concat(parts)).toString());
+  return gunzipSync(Buffer.concat(parts));
 }
 
 /** Fails the whole batch if anyone else wrote the document after it was read. */
@@ -40,7 +41,7 @@ export function writePages(
   heads: number,
   entries: Entry[],
 ): void {
-  const bytes = gzipSync(JSON.stringify(entries), { level: 3 });
+  const bytes = gzipSync(toLines(entries), { level: 3 });
   const head = { heads, version: randomId(), pages: Math.ceil(bytes.length / PAGE_BYTES), changes: '{}' };
   replaceUnchanged(batch, seen, head);
   pageRefs(ctx, seen.id, Math.max(head.pages, seen.data()?.pages ?? 0)).forEach((ref, page) => {

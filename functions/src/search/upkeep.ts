@@ -1,13 +1,14 @@
-import { FieldValue, type Transaction } from 'firebase-admin/firestore';
+import { FieldValue, GrpcStatus, type Transaction } from 'firebase-admin/firestore';
 import pRetry from 'p-retry';
 import { centreOf, type Area } from '@domain/listings/listing';
 import type { Context } from '../core/context';
-import { attempt } from '../core/failures';
+import { attempt, hasStatus } from '../core/failures';
 import { randomId } from '../core/ids';
 import { sweep } from '../core/paging';
 import { snapshotsOf } from '../core/store';
 import { entryOf, type Changes, type Entry } from './entries';
 import { directoryRef, regionOf } from './layout';
+import { IndexMoved } from './pages';
 import { writeChanges } from './writer';
 
 /** Written with every change to a listing or its calendar, so that a crash cannot leave the index wrong for good. */
@@ -41,8 +42,25 @@ async function reindex(ctx: Context, id: string): Promise<void> {
   await batch.commit();
 }
 
+const lostRace = (error: unknown) =>
+  error instanceof IndexMoved ||
+  hasStatus(
+    error,
+    GrpcStatus.FAILED_PRECONDITION,
+    GrpcStatus.ALREADY_EXISTS,
+    GrpcStatus.NOT_FOUND,
+    GrpcStatus.ABORTED,
+  );
+
+/** Of those who change one head together only one wins, so the rest spread out over as much as a few seconds. */
 const reindexInTurn = (ctx: Context, id: string) =>
-  pRetry(() => reindex(ctx, id), { retries: 6, minTimeout: 10, factor: 1.6, randomize: true });
+  pRetry(() => reindex(ctx, id), {
+    retries: 13,
+    minTimeout: 30,
+    factor: 1.4,
+    randomize: true,
+    shouldRetry: lostRace,
+  });
 
 /** Call it before replying, so that the next search sees the change. If it fails, the sweep finishes the work. */
 export const refreshIndex = (ctx: Context, listingId: string) =>

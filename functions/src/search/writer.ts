@@ -2,7 +2,7 @@ import type { DocumentSnapshot, WriteBatch } from 'firebase-admin/firestore';
 import type { Context } from '../core/context';
 import { shardOf } from '../core/ids';
 import { snapshotsOf } from '../core/store';
-import { applyChanges, changedEntries, type Changes, type Entry } from './entries';
+import { applyChanges, changedEntries, fromLines, type Changes, type Entry } from './entries';
 import { headIdsOf, headsFor, regionsIn, type Directory, type Head } from './layout';
 import { IndexMoved, readPages, replaceUnchanged, writePages } from './pages';
 
@@ -18,7 +18,7 @@ function headIn(seen: DocumentSnapshot<Head>, heads: number): Head {
 }
 
 const entriesUnder = async (ctx: Context, id: string, head: Head) =>
-  applyChanges(await readPages(ctx, id, head), JSON.parse(head.changes));
+  applyChanges(fromLines(await readPages(ctx, id, head)), JSON.parse(head.changes));
 
 /** Deals a region's stays out afresh over as many heads as they need, and gives that number. */
 async function rewriteRegion(
@@ -54,13 +54,13 @@ async function changeRegion(
   const seen = await ctx.store.searchHeads.doc(`${region}_${shardOf(listingId, heads)}`).get();
   const head = headIn(seen, heads);
   const recent: Changes = { ...JSON.parse(head.changes), ...changes };
-  if (Object.keys(recent).length <= CHANGES_PER_HEAD) {
+  // A stay that leaves is taken out of the pages at once, or a quiet head would keep an erased listing for ever.
+  if (changes[listingId] && Object.keys(recent).length <= CHANGES_PER_HEAD) {
     replaceUnchanged(batch, seen, { ...head, changes: JSON.stringify(recent) });
     return heads;
   }
-  const entries = applyChanges(await readPages(ctx, seen.id, head), recent);
-  // A tenth of slack, since one head can be fuller than the others by chance.
-  if (headsFor(entries.length * heads * 0.9) > heads)
+  const entries = applyChanges(await entriesUnder(ctx, seen.id, head), changes);
+  if (headsFor(entries.length * heads) > heads)
     return rewriteRegion(ctx, batch, region, heads, heads + 1, changes);
   writePages(ctx, batch, seen, heads, entries);
   return heads;
