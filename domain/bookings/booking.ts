@@ -91,6 +91,8 @@ export const hostCopy = (booking: Booking): Booking => ({
   total: booking.total + booking.pointsDiscount,
   pointsRedeemed: 0,
   pointsDiscount: 0,
+  // It would tell the host whose an unsigned review is.
+  reviewed: false,
   refunds: booking.refunds.map((refund) => ({
     ...refund,
     amount: refund.amount + refund.pointsWorth,

@@ -1,12 +1,12 @@
 import { REQUEST_LIFETIME, snapshotOf, type Booking } from '@domain/bookings/booking';
 import { moves } from '@domain/bookings/lifecycle';
 import { lastFreeCancellationDay } from '@domain/bookings/stayRules';
-import { HOUR, later, plusDays, type StayDate } from '@domain/dates';
+import { later, plusDays, type StayDate } from '@domain/dates';
 import type { Listing } from '@domain/listings/listing';
 import type { Quote } from '@domain/money/quote';
 import type { Order } from '@domain/operations/trips';
 import { pick } from '@domain/pick';
-import { startOfDayIn } from '@domain/zones';
+import { momentIn, startOfDayIn } from '@domain/zones';
 import { referenceFor } from '../core/ids';
 
 type Parties = Pick<Booking, 'id' | 'guestId' | 'hostId'>;
@@ -38,7 +38,7 @@ export function newBooking(
     createdAt: now.toISOString(),
     requestExpiresAt: move === 'requested' ? later(now, REQUEST_LIFETIME).toISOString() : null,
     freeCancellationUntil: endOf(lastFreeCancellationDay(order.checkIn)),
-    arrivesAt: later(startOfDayIn(listing.timeZone, order.checkIn), listing.checkInHour * HOUR).toISOString(),
+    arrivesAt: momentIn(listing.timeZone, order.checkIn, listing.checkInHour).toISOString(),
     cancellableUntil: endOf(order.checkIn),
     endsAt: endOf(order.checkOut),
     completedAt: null,

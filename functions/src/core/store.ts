@@ -97,6 +97,7 @@ export function openStore(db: Firestore) {
     messages: nested<StoredMessage>('messages'),
     readMarks: of<{ threadId: string; userId: string; readAt: Timestamp }>('readMarks'),
     blocks: of<{ memberIds: string[]; blockedBy: string[] }>('blocks'),
+    staffThreads: of<{ memberIds: string[] }>('staffThreads'),
     notices: of<StoredNotice>('notices'),
 
     tickets: of<Ticket>('tickets'),

@@ -36,8 +36,7 @@ export const ratingsMatchReviews: Invariant = {
   },
 };
 
-const indexedIn = async (ctx: Context, region: string) =>
-  (await readRegions(ctx, (other) => other === region)).flat();
+const indexedIn = (ctx: Context, region: string) => readRegions(ctx, (other) => other === region);
 
 export const listingsAreIndexed: Invariant = {
   name: 'index',
