@@ -14,7 +14,9 @@ export type Spot = Point & Area;
  * several draws around one home could be averaged to find it.
  */
 export function spotFor(pin: Point, known: readonly Spot[], random: () => number): Spot {
-  const fitting = known.find((spot) => {
+  // Nearest first, or a nudge could swap a pin's own point for a neighbour's that has just come into range.
+  const nearestFirst = [...known].sort((a, b) => distanceKm(pin, a) - distanceKm(pin, b));
+  const fitting = nearestFirst.find((spot) => {
     const offset = distanceKm(pin, centreOf(spot));
     return distanceKm(pin, spot) <= AREA_RADIUS_KM && offset >= NEAREST_KM && offset <= AREA_RADIUS_KM;
   });
