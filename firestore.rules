@@ -94,8 +94,11 @@ service cloud.firestore {
           && (count < 4 || isTip(tips[3])) && (count < 5 || isTip(tips[4])) && (count < 6 || isTip(tips[5]));
       }
 
-      function areNames(list, most) {
-        return list.size() <= most && list.join(' ').matches('([A-Za-z0-9][A-Za-z0-9_-]{0,39}( |$))*');
+      // Rules have no loops. Splitting the joined list again shows that each item was one word of text.
+      function areNames(names, most) {
+        let joined = names.join(' ');
+        return names == [] || (names.size() <= most && joined.split(' ') == names
+          && joined.matches('([A-Za-z0-9][A-Za-z0-9_-]{0,39}( |$))+'));
       }
 
       function isPin(pin) {
@@ -153,8 +156,8 @@ service cloud.firestore {
     }
 
     match /threads/{threadId} {
-      allow read: if isMember()
-        && (request.auth.uid in resource.data.unreadBy || request.auth.uid in resource.data.memberIds);
+      // For the badge alone. A thread names both members, who may not know of each other until one has written.
+      allow read: if isMember() && request.auth.uid in resource.data.unreadBy;
 
       match /messages/{id} {
         function isMessage(message) {
@@ -162,11 +165,16 @@ service cloud.firestore {
             && message.v == 1 && message.id == id && message.threadId == threadId
             && id.matches('[A-Za-z0-9][A-Za-z0-9-]{0,39}')
             && message.sentAt == request.time
-            && isText(message.body, 2000) && message.body.trim() != '';
+            && isText(message.body, 2000) && !message.body.matches('[\\s\\pZ\\p{Cc}\\p{Cf}]*');
+        }
+
+        function isOpenToStaff() {
+          return thread(threadId).kind == 'support'
+            || exists(/databases/$(database)/documents/staffThreads/$(threadId));
         }
 
         allow read: if isMember()
-          && (request.auth.uid in thread(threadId).memberIds || (access().staff && thread(threadId).staffAccess));
+          && (request.auth.uid in thread(threadId).memberIds || (access().staff && isOpenToStaff()));
         allow create: if isUser(request.resource.data.senderId)
           && isMessage(request.resource.data)
           && request.auth.uid in thread(threadId).memberIds

@@ -27,7 +27,6 @@ export interface Thread {
   /** The id of the block between the members, should one exist. */
   pairId: string;
   hostHidden: boolean;
-  staffAccess: boolean;
   lastMessage: Message | null;
   lastMessageAt: Instant | null;
   unread: { userId: string; messageId: string; sentAt: Instant }[];

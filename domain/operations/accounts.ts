@@ -11,7 +11,7 @@ const answer = z.object({
   challengeId: id,
   code: z
     .string()
-    .max(40)
+    .max(40, { abort: true })
     .overwrite((code) => code.normalize('NFKC').replace(/\D/g, '')),
 });
 const device = z.object({ token: z.string().min(1).max(4_096) });

@@ -29,7 +29,7 @@ const hour = whole(0, 23);
 const typedAmount = z.string().max(limits.typedAmount);
 const distinct = <T>(items: T[]) => [...new Set(items)];
 
-/** Hosts write drafts straight to the database, so the server reads them through this. */
+/** Hosts write drafts straight to the database, so the server publishes them through this. */
 export const draftSchema: z.ZodType<Draft> = z.object({
   kind: z.enum(stayKinds).nullable(),
   style: z.enum(stayStyles).nullable(),

@@ -58,6 +58,11 @@ export async function endSessions(ctx: Context, uid: string): Promise<void> {
   await batch.commit();
 }
 
+export async function activeStaffIds(ctx: Context): Promise<string[]> {
+  const { docs } = await ctx.store.access.where('staff', '==', true).get();
+  return docs.filter((doc) => doc.data().status === 'active').map(({ id }) => id);
+}
+
 export type Acquaintance = 'nothing' | 'name' | 'all';
 
 export function personOf(user: User | undefined, known: Acquaintance): Person {

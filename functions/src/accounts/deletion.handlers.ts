@@ -2,6 +2,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { refuse } from '@domain/errors';
 import { limits } from '@domain/limits';
 import { totalsByCurrency } from '@domain/money/amounts';
+import { settle } from '@domain/money/refunds';
 import { bookingsOf, roles } from '../bookings/queries';
 import { copyFor } from '../bookings/views';
 import type { Handler } from '../core/callers';
@@ -20,12 +21,14 @@ async function blockingStays(ctx: Context, uid: string, tx?: Transaction) {
 }
 
 export const previewDeletion: Handler<'previewDeletion'> = async (ctx, _, { uid }) => {
-  const [blocking, user, unpaid] = await Promise.all([
+  const [blocking, user, unpaid, ended] = await Promise.all([
     blockingStays(ctx, uid),
     need(ctx.store.users.doc(uid)),
     readQuery(unpaidPayouts(ctx, uid)),
+    readQuery(bookingsOf(ctx, 'host', uid, ['confirmed']).where('endsAt', '<=', stamp(ctx))),
   ]);
-  return { blocking, points: user.pointsBalance, unpaid: totalsByCurrency(unpaid) };
+  const soonDue = ended.map((booking) => ({ amount: settle(booking).hostShare, currency: booking.currency }));
+  return { blocking, points: user.pointsBalance, unpaid: totalsByCurrency([...unpaid, ...soonDue]) };
 };
 
 export const deleteAccount: Handler<'deleteAccount'> = async (ctx, _, { uid }) => {

@@ -4,8 +4,11 @@ import { DAY, later } from '@domain/dates';
 import { cancel } from '../bookings/cancel';
 import { bookingsOf, roles } from '../bookings/queries';
 import type { Context } from '../core/context';
+import { attempt } from '../core/failures';
 import { pagesOf, sweep } from '../core/paging';
 import { removeListing } from '../listings/lifecycle';
+import { replaceProfilePhoto } from '../media/photos';
+import { releaseTickets } from '../support/tickets';
 import { endSessions } from './accounts';
 import { holdingsOf } from './personalData';
 
@@ -18,7 +21,8 @@ export const unpaidPayouts = (ctx: Context, uid: string) =>
 /** Takes the account out of everyone's sight, and calls off any booking that slipped in as it was deleted. */
 export async function closeAccount(ctx: Context, uid: string): Promise<void> {
   await endSessions(ctx, uid);
-  await ctx.auth.deleteUsers([uid]);
+  await replaceProfilePhoto(ctx, uid, null);
+  await releaseTickets(ctx, uid);
   for await (const drafts of pagesOf(ctx.store.drafts.where('hostId', '==', uid))) {
     for (const { id } of drafts) await removeListing(ctx, id);
   }
@@ -27,21 +31,28 @@ export async function closeAccount(ctx: Context, uid: string): Promise<void> {
       const unfinished = page
         .map((doc) => doc.data())
         .filter(({ status, endsAt }) => status === 'requested' || !hasPassed(endsAt, ctx.now()));
-      for (const { id } of unfinished) await cancel(ctx, id, () => 'staff');
+      // One that is being accepted cannot be called off yet. It holds the erasure up until the next run.
+      for (const { id } of unfinished)
+        await attempt('closing a booking', () => cancel(ctx, id, () => 'staff'));
     }
   }
+  await ctx.auth.deleteUsers([uid]);
 }
 
-/** Work under way would write the person's id back after it had been erased. */
+/**
+ * Work under way would write the person's id back after it had been erased, and a stay that has ended but is
+ * not yet completed has still to be paid out.
+ */
 async function hasLooseEnds(ctx: Context, user: User): Promise<boolean> {
   const underWay = [
-    unpaidPayouts(ctx, user.id),
+    ...roles.map((role) => bookingsOf(ctx, role, user.id, ['requested', 'confirmed'])),
     ctx.store.bookingEvents.where('memberIds', 'array-contains', user.id),
-    ...roles.map((role) =>
-      ctx.store.holds.where(`booking.${role}Id`, '==', user.id).where('state', '==', 'open'),
-    ),
+    ...roles.map((role) => ctx.store.holds.where(`booking.${role}Id`, '==', user.id)),
+    unpaidPayouts(ctx, user.id),
   ];
-  return (await Promise.all(underWay.map((query) => query.limit(1).get()))).some((found) => !found.empty);
+  // One by one and payouts last, so that a stay on its way to becoming a payout is not missed between two reads.
+  for (const query of underWay) if (!(await query.limit(1).get()).empty) return true;
+  return false;
 }
 
 async function erase(ctx: Context, user: User): Promise<void> {

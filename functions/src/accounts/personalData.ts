@@ -1,13 +1,6 @@
-import {
-  DocumentReference,
-  FieldValue,
-  type DocumentData,
-  type DocumentSnapshot,
-  type Query,
-} from 'firebase-admin/firestore';
-import { ERASED, type User } from '@domain/accounts/user';
+import { DocumentReference, FieldValue, type Query } from 'firebase-admin/firestore';
+import type { User } from '@domain/accounts/user';
 import { hostCopy, type Booking } from '@domain/bookings/booking';
-import type { Thread } from '@domain/messages/thread';
 import { NEUTRAL_DESCRIPTOR } from '@domain/money/quote';
 import type { Context } from '../core/context';
 import { pagesOf } from '../core/paging';
@@ -15,54 +8,20 @@ import type { Store } from '../core/store';
 import { NO_BILLING } from '../invoices/issue';
 import { erasePhotos, photoBytes } from '../media/photos';
 import { supportThreadId } from '../messages/threads';
-
-type Doc = DocumentSnapshot<unknown>;
-
-interface Place {
-  find(collection: Query<unknown>, user: User, ctx: Context): Query<unknown> | DocumentReference<unknown>;
-  /** What the person is given of a document. Without this they are given all of it. */
-  show?(data: DocumentData, ctx: Context): unknown;
-  erase(doc: Doc, uid: string, ctx: Context): Promise<unknown>;
-}
-
-const remove = (doc: Doc) => doc.ref.delete();
-const only =
-  (...fields: string[]) =>
-  (data: DocumentData) =>
-    Object.fromEntries(fields.map((field) => [field, data[field]]));
-const where =
-  (field: string): Place['find'] =>
-  (collection, user) =>
-    collection.where(field, '==', user.id);
-const among =
-  (field: string): Place['find'] =>
-  (collection, user) =>
-    collection.where(field, 'array-contains', user.id);
-
-/** The one document that bears the person's id. */
-const own = (name: string): Place => ({
-  find: (_, user, ctx) => ctx.db.collection(name).doc(user.id),
-  erase: remove,
-});
-const theirs = (field: string, show?: Place['show']): Place => ({ find: where(field), show, erase: remove });
-/** Kept for the books or for the other party, with nothing that names the person. */
-const kept = (field: string, blanks: DocumentData = {}, show?: Place['show']): Place => ({
-  find: where(field),
-  show,
-  erase: (doc) => doc.ref.update({ [field]: ERASED, ...blanks }),
-});
-
-function leaveThread(doc: Doc, uid: string) {
-  const { kind, memberIds, title } = doc.data() as Thread;
-  if (kind === 'support') return doc.ref.delete();
-  return doc.ref.update({
-    memberIds: memberIds.map((id) => (id === uid ? ERASED : id)),
-    title: memberIds[1] === uid ? NEUTRAL_DESCRIPTOR : title,
-    lastMessage: null,
-    unread: [],
-    unreadBy: [],
-  });
-}
+import {
+  among,
+  eraseListing,
+  kept,
+  leaveThread,
+  only,
+  own,
+  remove,
+  theirs,
+  where,
+  withReasons,
+  type Doc,
+  type Place,
+} from './dataPlaces';
 
 /**
  * Where personal data lives. It drives both the export and the erasure, and names every collection: an empty
@@ -74,10 +33,17 @@ export const personalData: Record<keyof Store, Place[]> = {
     kept('guestId'),
     kept(
       'hostId',
-      { cancelReason: '', 'stay.title': NEUTRAL_DESCRIPTOR, 'stay.houseRules': '', 'stay.tips': [] },
+      {
+        cancelReason: '',
+        'stay.title': NEUTRAL_DESCRIPTOR,
+        'stay.houseRules': '',
+        'stay.tips': [],
+        'stay.cover': '',
+        'stay.coverHash': '',
+      },
       (booking) => hostCopy(booking as Booking),
     ),
-  ],
+  ].map(withReasons),
   holds: [theirs('booking.guestId', only('booking', 'note')), theirs('booking.hostId', only('arrival'))],
   bookingEvents: [
     {
@@ -105,7 +71,7 @@ export const personalData: Record<keyof Store, Place[]> = {
   ],
 
   drafts: [theirs('hostId')],
-  hostListings: [theirs('hostId')],
+  hostListings: [withReasons({ find: where('hostId'), erase: eraseListing })],
   calendars: [theirs('hostId', only('blocks'))],
   calendarFeeds: [theirs('hostId')],
   pinSpots: [own('pinSpots')],
@@ -131,22 +97,30 @@ export const personalData: Record<keyof Store, Place[]> = {
   ],
   threads: [{ find: among('memberIds'), show: only('id', 'kind', 'bookingId', 'title'), erase: leaveThread }],
   readMarks: [theirs('userId')],
-  // Being blocked is the other person's secret.
+  // Being blocked or reported is the other person's secret.
   blocks: [
     { find: among('blockedBy'), show: only('memberIds'), erase: remove },
     { find: among('memberIds'), show: () => undefined, erase: remove },
+  ],
+  staffThreads: [
+    {
+      find: among('memberIds'),
+      show: () => undefined,
+      erase: (doc, uid) => doc.ref.update({ memberIds: FieldValue.arrayRemove(uid) }),
+    },
   ],
   notices: [theirs('userId')],
   tickets: [
     theirs('userId', only('status', 'reason', 'bookingIds')),
     kept('assigneeId', { assigneeId: null }, only('status')),
   ],
-  ticketNotes: [theirs('userId', only('body', 'createdAt')), kept('staffId', {}, only('createdAt'))],
+  // An agent's note may repeat what someone else said in confidence.
+  ticketNotes: [theirs('userId', only('createdAt')), kept('staffId', {}, only('createdAt'))],
   // Even the date of a report could tell the accused who made it.
   reports: [
     kept('reporterId', { details: '' }, only('subject', 'reason', 'details', 'createdAt')),
     kept('accusedId', { excerpt: '', details: '' }, () => undefined),
-  ],
+  ].map(withReasons),
   auditLog: [
     kept('staffId', {}, only('action', 'createdAt')),
     {

@@ -1,5 +1,5 @@
 import { mergeRanges, type DateRange } from '@domain/dates';
-import { isRefusal } from '@domain/errors';
+import { isRefusal, refuse } from '@domain/errors';
 import { replaceImported, type CalendarFeed } from '@domain/listings/calendar';
 import { stamp, type Context } from '../core/context';
 import { sweep } from '../core/paging';
@@ -20,7 +20,11 @@ export async function nightsInFile(text: string, { timeZone, window }: Horizon):
 
 export async function nightsInFeed(ctx: Context, url: string, horizon: Horizon): Promise<DateRange[]> {
   const fetchFeed = ctx.ports.fetchFeed ?? (await import('./ical/fetch')).fetchFeed;
-  return nightsInFile(await fetchFeed(url), horizon);
+  const text = await fetchFeed(url).catch((error: unknown) => {
+    if (isRefusal(error)) throw error;
+    return refuse('feed_unreachable');
+  });
+  return nightsInFile(text, horizon);
 }
 
 async function refreshFeed(ctx: Context, { id, listingId, hostId, url }: StoredFeed): Promise<void> {

@@ -2,7 +2,6 @@ import type { Transaction } from 'firebase-admin/firestore';
 import type { Instant } from '@domain/dates';
 import { refuse } from '@domain/errors';
 import type { Draft } from '@domain/listings/draft';
-import { draftSchema } from '@domain/operations/hosting';
 import { stamp, type Context } from '../core/context';
 import { sweep } from '../core/paging';
 import { read, readAll } from '../core/store';
@@ -26,7 +25,7 @@ export async function createDraft(ctx: Context, id: string, hostId: string, draf
     .commit();
 }
 
-/** Someone else's listing is answered like one that does not exist. */
+/** The draft as its host typed it. Someone else's listing is answered like one that does not exist. */
 export async function ownDraft(
   ctx: Context,
   listingId: string,
@@ -35,7 +34,7 @@ export async function ownDraft(
 ): Promise<Draft> {
   const stored = await read(ctx.store.drafts.doc(listingId), tx);
   if (stored?.hostId !== uid) refuse('not_found');
-  return draftSchema.safeParse(stored.draft).data ?? refuse('invalid_input');
+  return stored.draft;
 }
 
 /** Erases those of a listing's own photos that neither its draft nor its live version shows, and gives the rest. */

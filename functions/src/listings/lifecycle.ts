@@ -1,6 +1,7 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import type { HostListing } from '@domain/listings/listing';
 import { publicCopy } from '@domain/listings/publicCopy';
+import { changeBlocks } from '../calendars/calendar';
 import type { Context } from '../core/context';
 import { read, readQuery } from '../core/store';
 import { erasePhotos } from '../media/photos';
@@ -51,11 +52,10 @@ export async function removeListing(ctx: Context, id: string): Promise<void> {
     photos.map((photo) => photo.id),
   );
 
-  const batch = ctx.db
-    .batch()
-    .delete(ctx.store.drafts.doc(id))
-    .update(ctx.store.calendars.doc(id), { exportToken: null });
-  for (const feed of (await ctx.store.calendarFeeds.where('listingId', '==', id).get()).docs)
-    batch.delete(feed.ref);
-  await batch.commit();
+  await changeBlocks(ctx, id, async (blocks, tx) => {
+    const feeds = await tx.get(ctx.store.calendarFeeds.where('listingId', '==', id));
+    for (const feed of feeds.docs) tx.delete(feed.ref);
+    tx.delete(ctx.store.drafts.doc(id)).update(ctx.store.calendars.doc(id), { exportToken: null });
+    return blocks.filter((block) => !block.sourceId);
+  });
 }

@@ -1,6 +1,7 @@
 import { refuse } from '@domain/errors';
-import { contentOf, faultsOf } from '@domain/listings/draft';
+import { contentOf, faultsOf, type Draft } from '@domain/listings/draft';
 import { NO_REPUTATION } from '@domain/listings/listing';
+import { draftSchema } from '@domain/operations/hosting';
 import { admit, type Member } from '../core/callers';
 import { stamp, type Context } from '../core/context';
 import { readAll } from '../core/store';
@@ -8,6 +9,11 @@ import { refreshIndex } from '../search/upkeep';
 import { eraseUnusedPhotos, ownDraft } from './drafts';
 import { writeListing } from './lifecycle';
 import { areaFor, checkCountry, timeZoneAt } from './location';
+
+function tidied(typed: Draft): Draft {
+  const { data, error } = draftSchema.safeParse(typed);
+  return data ?? refuse('invalid_input', { field: error?.issues[0]?.path.join('.') });
+}
 
 /** Makes the draft the live listing, all at once, so that guests never see half an edit. */
 export async function publish(
@@ -18,7 +24,7 @@ export async function publish(
 ): Promise<void> {
   const { hostListings, users, access, photos } = ctx.store;
   const formerPhotos = await ctx.db.runTransaction(async (tx) => {
-    const draft = await ownDraft(ctx, id, uid, tx);
+    const draft = tidied(await ownDraft(ctx, id, uid, tx));
     const [before, host, standing] = await readAll(
       [hostListings.doc(id), users.doc(uid), access.doc(uid)],
       tx,
@@ -28,6 +34,7 @@ export async function publish(
       tx,
     );
     admit(standing, epoch);
+    if (before?.status === 'removed') refuse('not_found');
     if (before?.takenDown) refuse('listing_taken_down');
 
     const faults = faultsOf(draft);

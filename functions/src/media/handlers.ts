@@ -2,6 +2,7 @@ import pMap from 'p-map';
 import { refuse } from '@domain/errors';
 import { limits } from '@domain/limits';
 import type { Handler } from '../core/callers';
+import { read } from '../core/store';
 import { createDraft, newListingId, ownDraft } from '../listings/drafts';
 import { copyPhoto, replaceProfilePhoto, savePhoto } from './photos';
 
@@ -27,6 +28,7 @@ export const setProfilePhoto: Handler<'setProfilePhoto'> = async (ctx, { base64 
 /** The copy gets photos of its own, so that removing one listing takes nothing from the other. */
 export const duplicateListing: Handler<'duplicateListing'> = async (ctx, input, { uid }) => {
   const draft = await ownDraft(ctx, input.listingId, uid);
+  if ((await read(ctx.store.hostListings.doc(input.listingId)))?.takenDown) refuse('listing_taken_down');
   const listingId = newListingId(ctx);
   const photos = await pMap(
     draft.photos,

@@ -31,7 +31,6 @@ export async function ensureThread(ctx: Context, opening: Opening): Promise<stri
     hostHidden: false,
     ...opening,
     pairId: blockRef(ctx, opening.memberIds).id,
-    staffAccess: opening.kind === 'support',
     lastMessage: null,
     lastMessageAt: null,
     unread: [],
@@ -62,9 +61,11 @@ export async function ownThread(ctx: Context, threadId: string, uid: string): Pr
   return members.includes(uid) ? thread : refuse('not_found');
 }
 
-/** Only a member's report or call for help does this. */
-export const openToStaff = (ctx: Context, threadId: string) =>
-  ctx.store.threads.doc(threadId).update({ staffAccess: true });
+/** Only a member's report or call for help does this. It is noted apart, where the other member cannot see it. */
+export async function openToStaff(ctx: Context, threadId: string): Promise<void> {
+  const { memberIds } = await need(ctx.store.threads.doc(threadId));
+  await ctx.store.staffThreads.doc(threadId).set({ memberIds });
+}
 
 export const postOnce = (ctx: Context, message: StoredMessage) =>
   unlessExists(messagesOf(ctx.store, message.threadId).doc(message.id).create(message));

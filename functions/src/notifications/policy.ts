@@ -3,6 +3,7 @@ import type { BookingEventType } from '@domain/bookings/lifecycle';
 import { DAY, later } from '@domain/dates';
 import type { NoticeKind } from '@domain/messages/notice';
 import type { Thread } from '@domain/messages/thread';
+import { activeStaffIds } from '../accounts/accounts';
 import { roles, type Role } from '../bookings/queries';
 import { stamp, type Context } from '../core/context';
 import { sweep } from '../core/paging';
@@ -71,9 +72,8 @@ export async function tellOfMessage(ctx: Context, thread: Thread, messageId: str
 }
 
 export async function alertStaff(ctx: Context, cause: string): Promise<void> {
-  const { docs } = await ctx.store.access.where('staff', '==', true).get();
   await Promise.all(
-    docs.map(({ id }) =>
+    (await activeStaffIds(ctx)).map((id) =>
       notify(ctx, cause, {
         userId: id,
         kind: 'staff_alert',

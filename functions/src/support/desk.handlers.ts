@@ -52,17 +52,17 @@ export const inspectAccount: Handler<'inspectAccount'> = async (ctx, { userId })
 
 export const inspectBooking: Handler<'inspectBooking'> = async (ctx, { bookingId }) => {
   const booking = await need(ctx.store.bookings.doc(bookingId));
-  const [guest, host, thread] = await Promise.all([
+  const [guest, host, opened] = await Promise.all([
     accountCard(ctx, booking.guestId),
     accountCard(ctx, booking.hostId),
-    read(ctx.store.threads.doc(bookingId)),
+    read(ctx.store.staffThreads.doc(bookingId)),
   ]);
-  const arrival = thread?.staffAccess ? await arrivalFor(ctx, booking) : null;
+  const arrival = opened ? await arrivalFor(ctx, booking) : null;
   return {
     booking,
     guest,
     host,
-    threadId: thread?.staffAccess ? thread.id : null,
+    threadId: opened ? bookingId : null,
     arrivalNotes: arrival?.arrivalNotes ?? null,
   };
 };
@@ -77,7 +77,8 @@ export const refundAsStaff: Handler<'refundAsStaff'> = async (
   { bookingId, amount, fundedBy, requestId },
 ) => {
   await changeAndSettle(ctx, bookingId, (booking) => {
-    if (booking.refunds.some(({ id }) => id === requestId)) return booking;
+    const earlier = booking.refunds.find(({ id }) => id === requestId);
+    if (earlier) return earlier.amount === amount ? booking : refuse('request_reused');
     if (!wasCaptured(booking) || amount > refundable(booking)) refuse('refund_too_large');
     return withRefund(booking, requestId, chosenRefund(booking, amount, fundedBy), ctx.now());
   });

@@ -84,9 +84,7 @@ export const listStuckPayments: Handler<'listStuckPayments'> = async (ctx) => {
     readQuery(owingBookings(ctx).limit(BATCH)),
   ]);
   return {
-    holds: holds.flatMap((hold) =>
-      hold.state === 'open' ? [lineOf(hold.booking, hold.booking.createdAt)] : [],
-    ),
+    holds: holds.flatMap((hold) => (hold.booking ? [lineOf(hold.booking, hold.booking.createdAt)] : [])),
     bookings: bookings.map((booking) => lineOf(booking, booking.paymentOwedSince ?? '')),
   };
 };

@@ -14,7 +14,7 @@ import { changeListing, writeListing } from '../listings/lifecycle';
 import { ensureBookingThread, openToStaff, ownThread } from '../messages/threads';
 import { withReview } from '../reviews/reviews';
 import { refreshIndex } from '../search/upkeep';
-import { raiseTicket } from './tickets';
+import { raiseTicket, releaseTickets } from './tickets';
 
 const LIVE = ['requested', 'confirmed'] as const;
 
@@ -114,6 +114,7 @@ export const setSuspended: Handler<'setSuspended'> = async (ctx, { userId, suspe
   if (!suspended) return;
 
   await endSessions(ctx, userId);
+  await releaseTickets(ctx, userId);
   for await (const docs of pagesOf(
     ctx.store.hostListings.where('hostId', '==', userId).where('status', '==', 'published'),
   )) {

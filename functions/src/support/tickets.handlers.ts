@@ -1,13 +1,19 @@
 import { Timestamp } from 'firebase-admin/firestore';
 import { refuse } from '@domain/errors';
 import { SUPPORT } from '@domain/messages/thread';
-import { usersById } from '../accounts/accounts';
+import { activeStaffIds, usersById } from '../accounts/accounts';
 import { roleIn } from '../bookings/views';
 import type { Handler } from '../core/callers';
 import { stamp } from '../core/context';
 import { pageOf } from '../core/paging';
-import { need, read } from '../core/store';
-import { ensureBookingThread, ensureSupportThread, openToStaff, postOnce } from '../messages/threads';
+import { messagesOf, need, read } from '../core/store';
+import {
+  ensureBookingThread,
+  ensureSupportThread,
+  openToStaff,
+  postOnce,
+  supportThreadId,
+} from '../messages/threads';
 import { raiseTicket } from './tickets';
 
 export const askSupport: Handler<'askSupport'> = async (ctx, { bookingId, reason }, { uid }) => {
@@ -22,11 +28,7 @@ export const askSupport: Handler<'askSupport'> = async (ctx, { bookingId, reason
 };
 
 export const listStaff: Handler<'listStaff'> = async (ctx) => {
-  const { docs } = await ctx.store.access.where('staff', '==', true).get();
-  const users = await usersById(
-    ctx,
-    docs.map(({ id }) => id),
-  );
+  const users = await usersById(ctx, await activeStaffIds(ctx));
   return {
     staff: [...users.values()].map(({ id, displayName, email }) => ({ id, name: displayName || email })),
   };
@@ -37,7 +39,7 @@ export const assignTicket: Handler<'assignTicket'> = (ctx, { ticketId, from, to 
   ctx.db.runTransaction(async (tx) => {
     const ref = ctx.store.tickets.doc(ticketId);
     if ((await need(ref, tx)).assigneeId !== from) refuse('ticket_taken');
-    if (to && !(await read(ctx.store.access.doc(to), tx))?.staff) refuse('not_found');
+    if (to && !(await activeStaffIds(ctx)).includes(to)) refuse('not_found');
     tx.update(ref, { assigneeId: to });
   });
 
@@ -60,9 +62,12 @@ export const writeToMember: Handler<'writeToMember'> = async (
   ctx,
   { userId, body, requestId, bookingId },
 ) => {
-  await need(ctx.store.users.doc(userId));
+  if ((await need(ctx.store.users.doc(userId))).deletionRequestedAt) refuse('not_found');
   if (bookingId) roleIn(await need(ctx.store.bookings.doc(bookingId)), userId);
-  const ticketId = await raiseTicket(ctx, userId, 'question', bookingId ?? null, { answered: true });
+  const ticketId = supportThreadId(userId);
+  // A repeat must not mark as answered what the member has asked since.
+  if (await read(messagesOf(ctx.store, ticketId).doc(requestId))) return { ticketId };
+  await raiseTicket(ctx, userId, 'question', bookingId ?? null, { answered: true });
   await postOnce(ctx, {
     id: requestId,
     threadId: ticketId,

@@ -72,6 +72,12 @@ export async function escalateLateCancellation(
   if (!raised) await raiseTicket(ctx, guestId, 'late_host_cancellation', id);
 }
 
+/** Hands an agent's open tickets back to the queue, where the urgent ones alert everyone again. */
+export async function releaseTickets(ctx: Context, staffId: string): Promise<void> {
+  const held = ctx.store.tickets.where('status', '==', 'open').where('assigneeId', '==', staffId);
+  await Promise.all((await held.get()).docs.map(({ ref }) => ref.update({ assigneeId: null })));
+}
+
 export async function repeatAlerts(ctx: Context) {
   const untaken = await ctx.store.tickets
     .where('status', '==', 'open')
