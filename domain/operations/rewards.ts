@@ -6,6 +6,7 @@ import { id, nothing, paged, requestId, whole } from './fields';
 
 export interface RewardsSummary {
   balance: number;
+  /** For the next page of stays, soonest first. */
   toCome: { bookingId: string; points: number }[];
   givenByMe: Money[];
   givenByAll: Money[];

@@ -15,7 +15,7 @@ import { admit, type Member } from '../core/callers';
 import type { Context } from '../core/context';
 import { isPassing } from '../core/failures';
 import { derivedId } from '../core/ids';
-import { readAll } from '../core/store';
+import { read, readAll } from '../core/store';
 import { blockRef } from '../messages/threads';
 import { postPoints } from '../rewards/ledger';
 import { newBooking } from './newBooking';
@@ -81,10 +81,11 @@ async function judge(
   admit(guestAccess, epoch);
   if (stored?.status !== 'published' || !calendar || !guest) refuse('listing_unavailable');
   if (stored.hostId === uid) refuse('own_listing');
-  const [block, hostAccess, spent] = await readAll(
-    [blockRef(ctx, [uid, stored.hostId]), access.doc(stored.hostId), pointsEntries.doc(`${id}_spend`)],
-    tx,
-  );
+  const [[block, spent], hostAccess] = await Promise.all([
+    readAll([blockRef(ctx, [uid, stored.hostId]), pointsEntries.doc(`${id}_spend`)], tx),
+    // Without a lock, which all of a host's listings would share.
+    read(access.doc(stored.hostId)),
+  ]);
   // A deleted or suspended host's listings go off one by one, and that work may have been cut short.
   if (block || (hostAccess && hostAccess.status !== 'active')) refuse('listing_unavailable');
   // The ledger remembers a failed submit for longer than its released hold does.

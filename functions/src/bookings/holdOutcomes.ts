@@ -4,7 +4,7 @@ import { standingAfter } from '@domain/bookings/standing';
 import { DAY, later } from '@domain/dates';
 import { writeBlocks } from '../calendars/calendar';
 import { stamp, type Context } from '../core/context';
-import { readAll } from '../core/store';
+import { read, readAll } from '../core/store';
 import { postPoints } from '../rewards/ledger';
 import { refreshIndex } from '../search/upkeep';
 import { writeBooking } from './commit';
@@ -20,10 +20,11 @@ export const hasGoneStale = (booking: Booking, now: Date): boolean =>
 export const recordHold = (ctx: Context, { id, guestId, hostId }: Booking): Promise<Booking | null> =>
   ctx.db.runTransaction(async (tx) => {
     const { holds, bookings, arrivals, users, access } = ctx.store;
-    const [hold, booked, guest, host] = await readAll(
-      [holds.doc(id), bookings.doc(id), access.doc(guestId), access.doc(hostId)],
-      tx,
-    );
+    const [[hold, booked, guest], host] = await Promise.all([
+      readAll([holds.doc(id), bookings.doc(id), access.doc(guestId)], tx),
+      // Without a lock: closing the host's account calls off a booking that slips past this.
+      read(access.doc(hostId)),
+    ]);
     if (hold?.state !== 'open') return booked ?? null;
     if (guest?.status === 'deleted' || host?.status === 'deleted') return null;
     const { booking, arrival, note } = hold;

@@ -2,7 +2,7 @@ import { awardFor } from '@domain/bookings/booking';
 import { refuse } from '@domain/errors';
 import { CASHBACK_MINIMUM, worthOfPoints } from '@domain/money/points';
 import type { Voucher } from '@domain/rewards/records';
-import { bookingsOf } from '../bookings/queries';
+import { pageOfGroup } from '../bookings/queries';
 import type { Handler } from '../core/callers';
 import { stamp } from '../core/context';
 import { derivedId } from '../core/ids';
@@ -15,7 +15,7 @@ import { postPoints } from './ledger';
 export const getRewards: Handler<'getRewards'> = async (ctx, _, { uid }) => {
   const [user, upcoming, givenByMe, givenByAll] = await Promise.all([
     need(ctx.store.users.doc(uid)),
-    readQuery(bookingsOf(ctx, 'guest', uid, ['confirmed']).orderBy('checkIn')),
+    pageOfGroup(ctx, 'guest', uid, 'upcoming'),
     donationsOf(ctx, [uid]),
     donationsOfAll(ctx),
   ]);
