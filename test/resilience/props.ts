@@ -1,5 +1,5 @@
+import sharp from 'sharp';
 import { isRefusal } from '@domain/errors';
-import { readQuery } from '@server/core/store';
 
 export const BANK = { holder: 'Alexandra Legalname', account: 'DE89370400440532013000', currency: 'EUR' };
 
@@ -17,12 +17,6 @@ export async function offerWith(agent, pointsCost, codes) {
   return offerId;
 }
 
-/** The kinds of notice that a person has had about a booking, in alphabetical order. */
-export async function toldTo(world, { uid }, bookingId) {
-  const notices = world.ctx.store.notices.where('userId', '==', uid).where('bookingId', '==', bookingId);
-  return (await readQuery(notices)).map(({ kind }) => kind).sort();
-}
-
 /** Replaces some of the payment stand-in's calls, and gives a function that puts them back. */
 export function alterPayments({ ctx }, changesTo) {
   const { payments } = ctx.ports;
@@ -31,3 +25,13 @@ export function alterPayments({ ctx }, changesTo) {
 }
 
 export const unreachable = () => Promise.reject(new Error('The processor cannot be reached'));
+
+export const FEED = [
+  ...['BEGIN:VCALENDAR', 'VERSION:2.0', 'BEGIN:VEVENT', 'UID:1'],
+  ...['DTSTART;VALUE=DATE:20310601', 'DTEND;VALUE=DATE:20310604', 'END:VEVENT', 'END:VCALENDAR'],
+].join('\r\n');
+
+export async function tinyPhoto() {
+  const picture = sharp({ create: { width: 24, height: 16, channels: 3, background: 'teal' } });
+  return (await picture.png().toBuffer()).toString('base64');
+}
