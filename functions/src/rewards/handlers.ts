@@ -19,7 +19,7 @@ export const getRewards: Handler<'getRewards'> = async (ctx, _, { uid }) => {
     donationsOf(ctx, [uid]),
     donationsOfAll(ctx),
   ]);
-  const toCome = upcoming.map((booking) => ({
+  const toCome = upcoming.items.map((booking) => ({
     bookingId: booking.id,
     points: awardFor(booking).total,
   }));
