@@ -22,12 +22,18 @@ const ordersOf = (items) =>
         ordersOf(items.filter((other) => other !== item)).map((rest) => [item, ...rest]),
       );
 
+const isAcceptance = ({ step, outcome }) => step.accept && outcome === 'ok';
+
+/** Accepting again while the card is being charged joins the first acceptance, and both succeed. */
+const withOneAcceptance = (results) =>
+  results.filter((result) => !isAcceptance(result) || result === results.find(isAcceptance));
+
 /**
  * The models that taking the steps one by one could have led to. A step may have been refused over dates or points
  * that another only held for a moment, so a refusal that changed nothing needs no place in the order.
  */
 const explanationsOf = (model, results) =>
-  ordersOf(results).flatMap((order) =>
+  ordersOf(withOneAcceptance(results)).flatMap((order) =>
     order.reduce(
       (models, { step, outcome }) =>
         models.flatMap((before) => {
