@@ -163,7 +163,15 @@ const picture = z.object({
 });
 
 export const mediaOperations = {
-  addListingPhoto: acts('member', 400, picture.extend(ofListing.shape)).gives<{ photoId: string }>(),
+  addListingPhoto: acts(
+    'member',
+    400,
+    picture.extend({
+      ...ofListing.shape,
+      /** The photo that this one will take the place of, as a crop does. */
+      replaces: id.nullish(),
+    }),
+  ).gives<{ photoId: string }>(),
   setProfilePhoto: acts('member', 20, picture).gives(),
   duplicateListing: acts('member', 60, ofListing).gives<{ listingId: string }>(),
 };

@@ -8,7 +8,7 @@ import { holdingsOf } from './personalData';
 const readable = (record: unknown) =>
   JSON.stringify(
     record,
-    (_, value: unknown) => (value instanceof Timestamp ? value.toDate() : value),
+    (_, value: unknown) => (value instanceof Timestamp ? value.toDate().toISOString() : value),
     2,
   ).replace(/^/gm, '    ');
 

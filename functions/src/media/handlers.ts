@@ -6,8 +6,13 @@ import { read } from '../core/store';
 import { createDraft, newListingId, ownDraft } from '../listings/drafts';
 import { copyPhoto, replaceProfilePhoto, savePhoto } from './photos';
 
-export const addListingPhoto: Handler<'addListingPhoto'> = async (ctx, { listingId, base64 }, { uid }) => {
-  if ((await ownDraft(ctx, listingId, uid)).photos.length >= limits.photos) refuse('too_many_photos');
+export const addListingPhoto: Handler<'addListingPhoto'> = async (
+  ctx,
+  { listingId, base64, replaces },
+  { uid },
+) => {
+  const { photos } = await ownDraft(ctx, listingId, uid);
+  if (photos.filter((id) => id !== replaces).length >= limits.photos) refuse('too_many_photos');
   const photo = await savePhoto(ctx, Buffer.from(base64, 'base64'), {
     ownerId: uid,
     listingId,
