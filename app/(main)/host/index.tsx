@@ -1,0 +1,4 @@
+import { membersOnly } from '@/components/layouts/membersOnly';
+import { DashboardScreen } from '@/screens/host/DashboardScreen';
+
+export default membersOnly(DashboardScreen);

@@ -1,0 +1,4 @@
+import { membersOnly } from '@/components/layouts/membersOnly';
+import { ReservationsScreen } from '@/screens/host/ReservationsScreen';
+
+export default membersOnly(ReservationsScreen);

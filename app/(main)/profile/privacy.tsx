@@ -1,0 +1,4 @@
+import { membersOnly } from '@/components/layouts/membersOnly';
+import { PrivacyScreen } from '@/screens/account/PrivacyScreen';
+
+export default membersOnly(PrivacyScreen);

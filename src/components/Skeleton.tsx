@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { corners, space, useColors } from '@/theme';
+
+const pulse = {
+  animationName: { to: { opacity: 0.45 } },
+  animationDuration: 800,
+  animationIterationCount: 'infinite',
+  animationDirection: 'alternate',
+} as const;
+
+export function Skeleton({ height = 112, count = 3 }: { height?: number; count?: number }) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const still = useReducedMotion();
+  return (
+    <Animated.View
+      role="progressbar"
+      aria-label={t('common.loading')}
+      style={[styles.stack, !still && pulse]}
+    >
+      {Array.from({ length: count }, (_, index) => (
+        <View key={index} style={[styles.block, { height, backgroundColor: colors.tints.neutral }]} />
+      ))}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: space.l },
+  block: { borderRadius: corners.card },
+});

@@ -1,0 +1,120 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { Stack, usePathname } from 'expo-router';
+import { Drawer, useDrawerStatus } from 'expo-router/drawer';
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWide } from '@/hooks/useWide';
+import { useGeneration } from '@/stores/session';
+import { corners, sizes, space, useColors } from '@/theme';
+import { goToTop } from '@/utils/navigation';
+import { Column, Line } from '../Flex';
+import { Icon, type IconName } from '../Icon';
+import { Logo } from '../Photo';
+import { CountBadge } from '../Status';
+import { Headline, Note, Strong } from '../Type';
+
+export interface DrawerEntry {
+  path: string;
+  label: string;
+  icon: IconName;
+  count?: number;
+}
+
+interface DrawerShellProps {
+  subtitle: string;
+  entries: DrawerEntry[];
+}
+
+function Contents({ subtitle, entries, close }: DrawerShellProps & { close(): void }) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { top, bottom } = useSafeAreaInsets();
+  const pathname = usePathname();
+  const wide = useWide();
+  const hidden = useDrawerStatus() === 'closed' && !wide;
+  const open = (path: string) => {
+    close();
+    if (path !== pathname) goToTop(path);
+  };
+  return (
+    <ScrollView role="navigation" aria-hidden={hidden} contentContainerStyle={{ paddingBottom: bottom }}>
+      <LinearGradient colors={colors.drawer} style={[styles.head, { paddingTop: top + space.l }]}>
+        <Logo size={56} />
+        <Headline style={{ color: colors.onPicture }}>{t('appName')}</Headline>
+        <Note style={{ color: colors.onPicture }}>{subtitle}</Note>
+      </LinearGradient>
+      <Column gap="xs" style={styles.entries}>
+        {entries.map(({ path, label, icon, count = 0 }) => {
+          const current = path === pathname;
+          return (
+            <TouchableRipple
+              key={path}
+              role="button"
+              borderless
+              disabled={hidden}
+              onPress={() => open(path)}
+              style={[styles.entry, current && { backgroundColor: colors.secondaryContainer }]}
+            >
+              <Line gap="m">
+                <Icon name={icon} color={current ? colors.primary : colors.onSurfaceVariant} />
+                <Column grow>
+                  <Strong tone={current ? 'primary' : undefined}>{label}</Strong>
+                </Column>
+                <CountBadge count={count} />
+              </Line>
+            </TouchableRipple>
+          );
+        })}
+      </Column>
+    </ScrollView>
+  );
+}
+
+export function DrawerShell(props: DrawerShellProps) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const wide = useWide();
+  return (
+    <Drawer
+      drawerContent={({ navigation }) => <Contents {...props} close={navigation.closeDrawer} />}
+      screenOptions={{
+        headerShown: false,
+        // The edge belongs to the swipe that goes back.
+        swipeEdgeWidth: 0,
+        overlayAccessibilityLabel: t('common.close'),
+        drawerType: wide ? 'permanent' : 'front',
+        drawerStyle: [
+          styles.drawer,
+          !wide && styles.floating,
+          { backgroundColor: colors.card, borderRightColor: colors.hairline },
+        ],
+      }}
+    />
+  );
+}
+
+export function ScreenStack() {
+  const generation = useGeneration();
+  return (
+    <Stack
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <Fragment key={generation}>{children}</Fragment>}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  drawer: { width: sizes.drawer, overflow: 'hidden' },
+  floating: { borderTopRightRadius: corners.hero, borderBottomRightRadius: corners.hero },
+  head: { minHeight: 170, justifyContent: 'flex-end', padding: space.l, gap: space.xs },
+  entries: { padding: space.s },
+  entry: {
+    minHeight: 52,
+    justifyContent: 'center',
+    paddingHorizontal: space.l,
+    borderRadius: corners.control,
+  },
+});

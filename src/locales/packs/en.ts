@@ -1,0 +1,6 @@
+import { enUS as dates } from 'date-fns/locale/en-US';
+import { countries } from 'i18n-iso-countries/langs/en.json';
+import words from '@domain/words/en.json';
+import text from '../en.json';
+
+export default { text: { ...text, ...words }, dates, countries };

@@ -1,0 +1,6 @@
+import { es as dates } from 'date-fns/locale/es';
+import { countries } from 'i18n-iso-countries/langs/es.json';
+import words from '@domain/words/es.json';
+import text from '../es.json';
+
+export default { text: { ...text, ...words }, dates, countries };

@@ -1,0 +1,65 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useDeferredValue, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { cardOf } from '@domain/search/search';
+import { Action } from '@/components/Action';
+import { Screen } from '@/components/layouts/Screen';
+import { isGone, Loaded } from '@/components/Loaded';
+import { ReportSheet, type Reported } from '@/components/ReportSheet';
+import { Heart } from '@/components/stay/Heart';
+import { useTappedCard } from '@/components/stay/StayCardView';
+import { StayHeading, StayOverview, StaySurroundings } from '@/components/stay/StayDetails';
+import { useRead } from '@/hooks/useOperation';
+import { ifSignedIn } from '@/utils/navigation';
+import { datesIn, guestsIn } from '../search/params';
+import { Availability, BookingBar } from './Booker';
+import { HostCard } from './HostCard';
+import { Reviews } from './Reviews';
+
+export function StayScreen() {
+  const { t } = useTranslation();
+  const params = useLocalSearchParams<{ id: string }>();
+  const trip = { dates: datesIn(params), guests: guestsIn(params) };
+  const answer = useRead('getStay', { listingId: params.id });
+  // The long page is drawn a moment after its top, so that a tap is answered at once.
+  const view = useDeferredValue(answer.data ?? null, null) ?? undefined;
+  const tapped = useTappedCard(({ card }) => (card?.id === params.id ? card : null));
+  const card = isGone(answer.error) ? null : answer.data ? cardOf(answer.data.listing) : tapped;
+  const [reported, setReported] = useState<Reported | null>(null);
+  const report = (subject: Reported['subject'], subjectId: string) =>
+    ifSignedIn(() => setReported({ subject, subjectId }));
+
+  return (
+    <Screen
+      title={card?.city ?? t('appName')}
+      parent="/"
+      savedAt={answer.dataUpdatedAt}
+      actions={card && <Heart listingId={card.id} />}
+      footer={card && <BookingBar card={card} view={answer.data} {...trip} />}
+    >
+      {card && <StayHeading card={card} photos={view?.listing.photos} />}
+      <Loaded answer={answer}>
+        {() =>
+          view && (
+            <>
+              <StayOverview listing={view.listing} />
+              <HostCard view={view} />
+              <Availability view={view} {...trip} />
+              <Reviews listing={view.listing} isOwn={view.isOwn} onReport={(id) => report('review', id)} />
+              <StaySurroundings listing={view.listing} />
+              {!view.isOwn && (
+                <Action
+                  look="text"
+                  icon="flag-outline"
+                  label={t('reportSubjects.listing')}
+                  onPress={() => report('listing', params.id)}
+                />
+              )}
+            </>
+          )
+        }
+      </Loaded>
+      {reported && <ReportSheet {...reported} onClose={() => setReported(null)} />}
+    </Screen>
+  );
+}

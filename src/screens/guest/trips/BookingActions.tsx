@@ -1,0 +1,112 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { reviewObstacle } from '@domain/bookings/booking';
+import { planCancellation } from '@domain/bookings/changes';
+import { isRefusal } from '@domain/errors';
+import type { BookingView } from '@domain/operations/trips';
+import { Action } from '@/components/Action';
+import { Card } from '@/components/Card';
+import { HelpSheet } from '@/components/HelpSheet';
+import { PersonLine } from '@/components/PersonLine';
+import { ReportSheet } from '@/components/ReportSheet';
+import { Row, Toggle } from '@/components/Row';
+import { ErrorNote } from '@/components/Status';
+import { Note } from '@/components/Type';
+import { saveFile } from '@/device/files';
+import { act, useAct, useTask } from '@/hooks/useOperation';
+import { call } from '@/services/calls.service';
+import { forgetSearches } from '@/stores/history';
+import { useActivity, useSession } from '@/stores/session';
+import { CancelSheet } from './CancelSheet';
+import { ReviewSheet } from './ReviewSheet';
+
+interface ActionsProps {
+  view: BookingView;
+  now: Date;
+}
+
+export function Contact({ view: { booking, role, other }, now }: ActionsProps) {
+  const { t } = useTranslation();
+  const [reviewing, setReviewing] = useState(false);
+  const message = useAct('openBookingThread', ({ threadId }) => router.push(`/inbox/${threadId}`));
+  const obstacle = role === 'guest' ? reviewObstacle(booking, now) : 'review_not_open';
+  return (
+    <Card>
+      <PersonLine person={other} part={role === 'guest' ? t('stay.yourHost') : t('booking.yourGuest')} />
+      {!obstacle && (
+        <Action online icon="star-outline" label={t('reviews.write')} onPress={() => setReviewing(true)} />
+      )}
+      {obstacle && obstacle !== 'review_not_open' && <Note>{t(`errors.${obstacle}`)}</Note>}
+      <ErrorNote error={message.error} />
+      <Action
+        online
+        look="outlined"
+        icon="message-outline"
+        label={t('booking.message')}
+        busy={message.busy}
+        onPress={() => message.run({ bookingId: booking.id })}
+      />
+      {reviewing && <ReviewSheet bookingId={booking.id} onClose={() => setReviewing(false)} />}
+    </Card>
+  );
+}
+
+export function BookingActions({ view: { booking, role }, now }: ActionsProps) {
+  const { t } = useTranslation();
+  const bookingId = booking.id;
+  const [sheet, setSheet] = useState<'cancel' | 'help' | 'report' | null>(null);
+  const close = () => setSheet(null);
+  const isPrivate = useSession(({ user }) => bookingId in (user?.privateTrips ?? {}));
+  const plan = planCancellation(booking, role, now);
+
+  const addToCalendar = useTask(async () =>
+    saveFile('trip.ics', 'text/calendar', (await call('getTripEvent', { bookingId })).ics),
+  );
+  const privacy = useTask(async (keepPrivate: boolean) => {
+    useActivity.setState({ tripAtHand: bookingId });
+    await act('setTripPrivacy', { bookingId, keepPrivate });
+    if (keepPrivate) forgetSearches();
+  });
+
+  return (
+    <Card>
+      {role === 'guest' && (
+        <Toggle
+          icon="eye-off-outline"
+          title={t('private.keep')}
+          detail={t('private.keepDetail')}
+          value={isPrivate}
+          disabled={privacy.busy}
+          onChange={privacy.run}
+        />
+      )}
+      {booking.status === 'confirmed' && (
+        <Row
+          icon="calendar-plus"
+          title={t('booking.addToCalendar')}
+          detail={t('booking.calendarDetail')}
+          onPress={addToCalendar.run}
+        />
+      )}
+      <ErrorNote error={privacy.error ?? addToCalendar.error} />
+      <Row icon="lifebuoy" title={t('help.get')} onPress={() => setSheet('help')} />
+      {(booking.status === 'declined' || booking.status === 'cancelled') && (
+        <Row icon="flag-outline" title={t('reportSubjects.booking')} onPress={() => setSheet('report')} />
+      )}
+      {!isRefusal(plan) && (
+        <Row
+          danger
+          icon="calendar-remove-outline"
+          title={plan.move === 'withdrawn' ? t('cancel.withdraw') : t('cancel.start')}
+          onPress={() => setSheet('cancel')}
+        />
+      )}
+      {sheet === 'cancel' && !isRefusal(plan) && (
+        <CancelSheet booking={booking} plan={plan} onClose={close} />
+      )}
+      {sheet === 'help' && <HelpSheet bookingId={bookingId} onClose={close} />}
+      {sheet === 'report' && <ReportSheet subject="booking" subjectId={bookingId} onClose={close} />}
+    </Card>
+  );
+}

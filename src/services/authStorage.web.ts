@@ -1,0 +1,1 @@
+export { browserLocalPersistence as authStorage } from 'firebase/auth';
