@@ -1,0 +1,4 @@
+import { AuditScreen } from '../../screens/AuditScreen';
+import { staffOnly } from '../../shell/staffOnly';
+
+export default staffOnly(AuditScreen);

@@ -1,0 +1,4 @@
+import { PayoutsScreen } from '../../screens/PayoutsScreen';
+import { staffOnly } from '../../shell/staffOnly';
+
+export default staffOnly(PayoutsScreen);

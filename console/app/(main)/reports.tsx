@@ -1,0 +1,4 @@
+import { ReportsScreen } from '../../screens/ReportsScreen';
+import { staffOnly } from '../../shell/staffOnly';
+
+export default staffOnly(ReportsScreen);

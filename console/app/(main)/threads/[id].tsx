@@ -1,0 +1,4 @@
+import { ReportedThreadScreen } from '../../../screens/ReportedThreadScreen';
+import { staffOnly } from '../../../shell/staffOnly';
+
+export default staffOnly(ReportedThreadScreen);

@@ -1,0 +1,1 @@
+module.exports = require('../scripts/nested-root').metroConfig(__dirname);
