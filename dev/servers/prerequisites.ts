@@ -24,3 +24,13 @@ export const needFreePort = (port: number, purpose: string): Promise<void> =>
     );
     probe.listen(port, '127.0.0.1', () => probe.close(() => resolve()));
   });
+
+export const chromiumLaunch = () => ({
+  executablePath: chromiumPath(),
+  // Nothing but this machine can be reached, so Chromium does not go looking for its own services.
+  args: [
+    '--disable-gpu',
+    '--disable-quic',
+    '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+  ],
+});
