@@ -21,6 +21,15 @@ export const berlin: Site = { pin: { lat: 52.52, lng: 13.405 }, city: 'Berlin', 
 
 const PICTURE = pictureId('living', 0);
 
+export const randomStayId = (dice: Dice): string =>
+  derivedId(String(dice.fraction()), String(dice.fraction())).slice(0, 20);
+
+/** As long as a real cover's id and hash, and as random, so that the index compresses no better than it would. */
+export const coverOf = (id: string) => ({
+  photos: [derivedId(id)],
+  coverHash: derivedId(id, 'hash').slice(0, 28),
+});
+
 export const randomDraft = (dice: Dice, site: Site): Draft => ({
   ...inventDraft(dice, dice.oneOf(stayKinds), { ...site, pin: pointAround(dice, site.pin, 15) }),
   photos: [PICTURE],
@@ -41,7 +50,7 @@ export function randomStays(
     return { startDate, endDate: plusDays(startDate, dice.whole(1, 30)) };
   };
   return Array.from({ length: count }, () => ({
-    id: derivedId(String(dice.fraction()), String(dice.fraction())).slice(0, 20),
+    id: randomStayId(dice),
     hostId: dice.oneOf(hostIds),
     draft: randomDraft(dice, dice.oneOf(sites)),
     reputation: dice.chance(0.2)
@@ -60,24 +69,26 @@ export async function publishInFull(ctx: Context, stays: SampleStay[]): Promise<
   await loadStays(ctx, stays);
 }
 
+export async function addToIndex(ctx: Context, stays: KnownStay[]): Promise<KnownStay[]> {
+  await indexInBulk(
+    ctx,
+    stays.map(({ listing, blocks }) => entryOf(listing, blocks)),
+  );
+  return stays;
+}
+
 /** Puts stays in the index and nowhere else. That is all that a search reads, and far less for the emulator to hold. */
 export async function indexOnly(ctx: Context, stays: SampleStay[]): Promise<KnownStay[]> {
   const known: KnownStay[] = [];
   for (const { id, draft, reputation = NO_REPUTATION, blocks = [] } of stays) {
     const content = contentOf(draft);
     const { lat: approxLat, lng: approxLng } = roundPoint(content, 5);
-    // As long as real ones and as random, so that the index does not compress better than it would.
-    const cover = { photos: [derivedId(id)], coverHash: derivedId(id, 'hash').slice(0, 28) };
     const place = { approxLat, approxLng, timeZone: await timeZoneAt(content) };
     const listing = publicCopy(
-      Object.assign(content, reputation, cover, { ...place, id, createdAt: stamp(ctx) }),
+      Object.assign(content, reputation, coverOf(id), { ...place, id, createdAt: stamp(ctx) }),
     );
     // Parsed objects share one shape, which makes a brute-force scan of them several times quicker.
     known.push(JSON.parse(JSON.stringify({ listing, blocks })));
   }
-  await indexInBulk(
-    ctx,
-    known.map(({ listing, blocks }) => entryOf(listing, blocks)),
-  );
-  return known;
+  return addToIndex(ctx, known);
 }
