@@ -28,8 +28,9 @@ service cloud.firestore {
       return data.keys().toSet() == fields.toSet();
     }
 
+    // size() would count an emoji twice, where the forms and the server count it once.
     function isText(value, longest) {
-      return value is string && value.size() <= longest;
+      return value.replace('[\\x{10000}-\\x{10FFFF}]', '.').size() <= longest;
     }
 
     function isWhole(value, least, most) {
@@ -81,10 +82,11 @@ service cloud.firestore {
     }
 
     match /drafts/{id} {
+      // A request may evaluate 1,000 expressions and this runs six times, so it uses patterns, which cost fewest.
       function isTip(tip) {
         return tip.size() == 3
-          && isText(tip.title, 60)
-          && isText(tip.body, 500)
+          && tip.title.matches('(?s).{0,60}')
+          && tip.body.matches('(?s).{0,500}')
           && tip.category in ['nightlife', 'food', 'culture', 'safety', 'other'];
       }
 

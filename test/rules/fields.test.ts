@@ -13,7 +13,7 @@ let cast;
 beforeAll(async () => void (cast = await openCast()));
 afterAll(() => cast.close());
 
-const text = (length) => '語'.repeat(length);
+const text = (length) => `語\n${'🌈'.repeat(length - 2)}`;
 const mapValues = (object, change) =>
   Object.fromEntries(Object.entries(object).map(([field, value]) => [field, change(value)]));
 const oneByOne = (fields) => Object.entries(fields).map(([field, value]) => ({ [field]: value }));
