@@ -4,6 +4,8 @@ import { rangeOf } from '@domain/bookings/stayRules';
 import { jobs } from '@server/background';
 import { need, readQuery } from '@server/core/store';
 import { changeListing, writeListing } from '@server/listings/lifecycle';
+import { markStale, refreshIndex } from '@server/search/upkeep';
+import { callAs } from '../../dev/actors';
 import { diceFrom } from '../../dev/seed/dice';
 import { takeUsage } from '../support/meter';
 import { berlin, indexOnly, publishInFull, randomStays } from '../support/sampleStays';
@@ -70,18 +72,40 @@ test('a region gains a head as it fills, and an instance that knew the old layou
   expect([await city.count(inBerlin), await city.count(bargains)]).toEqual([1_251, 20]);
 });
 
-test('forty changes at once to one head all show in the next search, and searches meanwhile lose no stay', async () => {
+test('forty changes to one head, from four instances at once, all show in the next search, and searches meanwhile lose no stay', async () => {
   const city = await openCity(40);
   const dates = city.dates(400);
+  const instances = await Promise.all([1, 2, 3, 4].map(() => openWorld({ projectId: city.projectId })));
   let changing = true;
   const changes = Promise.all(
-    city.ids.map((listingId) => city.host.call('setNights', { listingId, ...rangeOf(dates), blocked: true })),
+    city.ids.map((listingId, index) =>
+      callAs(instances[index % 4].ctx, city.host.uid, 'setNights', {
+        listingId,
+        ...rangeOf(dates),
+        blocked: true,
+      }),
+    ),
   ).finally(() => (changing = false));
   while (changing) expect(await city.count(inBerlin)).toBe(40);
   await changes;
 
   expect(await city.count({ ...inBerlin, ...dates })).toBe(0);
   expect(await city.stored('searchMarkers')).toEqual([]);
+});
+
+test('changes that wait together share one write, and a damaged record among them holds no other back', async () => {
+  const { ctx, ids } = await openCity(10);
+  const refreshAll = async () => {
+    await ctx.db.runTransaction(async (tx) => ids.forEach((id) => markStale(ctx, tx, id)));
+    takeUsage();
+    return Promise.all(ids.map((id) => refreshIndex(ctx, id)));
+  };
+  expect(await refreshAll()).toEqual(Array(10).fill(true));
+  expect(takeUsage().written['searchHeads/r23c32_0']).toBe(1);
+
+  ids.length = 3;
+  await ctx.store.listings.doc(ids[1]).update({ photos: null });
+  expect(await refreshAll()).toEqual([true, false, true]);
 });
 
 test('the sweep finishes what a crash left, even for a stay that moved twice meanwhile', async () => {

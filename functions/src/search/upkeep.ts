@@ -5,8 +5,9 @@ import type { Context } from '../core/context';
 import { attempt, hasStatus } from '../core/failures';
 import { randomId } from '../core/ids';
 import { sweep } from '../core/paging';
-import { snapshotsOf } from '../core/store';
+import { readAll, snapshotsOf, type Store } from '../core/store';
 import { entryOf, type Changes, type Entry } from './entries';
+import { inGroups } from './groups';
 import { directoryRef, regionOf } from './layout';
 import { IndexMoved } from './pages';
 import { writeChanges } from './writer';
@@ -21,23 +22,29 @@ export function markStale(ctx: Context, tx: Transaction, listingId: string, wasA
   tx.set(ctx.store.searchMarkers.doc(listingId), marker, { merge: true });
 }
 
-async function reindex(ctx: Context, id: string): Promise<void> {
+async function reindex(ctx: Context, ids: string[]): Promise<void> {
   const { searchMarkers, listings, calendars } = ctx.store;
-  const [marker, published, calendar, directory] = await snapshotsOf([
-    searchMarkers.doc(id),
-    listings.doc(id),
-    calendars.doc(id),
-    directoryRef(ctx),
+  // Markers first: a stay that changes after its marker was read has a newer marker, and that fails the batch.
+  const markers = (await snapshotsOf(ids.map((id) => searchMarkers.doc(id)))).filter(({ exists }) => exists);
+  if (!markers.length) return;
+  const [published, nights, directory] = await Promise.all([
+    readAll(markers.map(({ id }) => listings.doc(id))),
+    readAll(markers.map(({ id }) => calendars.doc(id))),
+    directoryRef(ctx).get(),
   ]);
-  if (!marker.updateTime) return;
 
+  const batch = ctx.db.batch();
   const byRegion: Record<string, Changes> = {};
-  for (const region of marker.data()?.leftRegions ?? []) byRegion[region] = { [id]: null };
-  const listing = published.data();
-  if (listing)
-    byRegion[regionOf(centreOf(listing))] = { [id]: entryOf(listing, calendar.data()?.blocks ?? []) };
-
-  const batch = ctx.db.batch().delete(marker.ref, { lastUpdateTime: marker.updateTime });
+  markers.forEach((marker, index) => {
+    const listing = published[index];
+    for (const region of marker.data()?.leftRegions ?? []) (byRegion[region] ??= {})[marker.id] = null;
+    if (listing)
+      (byRegion[regionOf(centreOf(listing))] ??= {})[marker.id] = entryOf(
+        listing,
+        nights[index]?.blocks ?? [],
+      );
+    batch.delete(marker.ref, { lastUpdateTime: marker.updateTime });
+  });
   await writeChanges(ctx, batch, directory, byRegion);
   await batch.commit();
 }
@@ -52,10 +59,20 @@ const lostRace = (error: unknown) =>
     GrpcStatus.ABORTED,
   );
 
-/** Of those who change one head together only one wins, so the rest spread out over as much as a few seconds. */
+const queues = new WeakMap<Store, (id: string) => Promise<void>>();
+
+/** The changes that one instance has in hand go in one batch. Racing each other for a busy head, most would lose. */
+function reindexWithOthers(ctx: Context, id: string): Promise<void> {
+  const queue = queues.get(ctx.store) ?? inGroups((ids) => reindex(ctx, ids));
+  queues.set(ctx.store, queue);
+  // The fault may lie with another stay of the group, so this one gets a try by itself.
+  return queue(id).catch((error: unknown) => (lostRace(error) ? Promise.reject(error) : reindex(ctx, [id])));
+}
+
+/** Of the instances that change one head together only one wins, so the rest spread out and try again. */
 const reindexInTurn = (ctx: Context, id: string) =>
-  pRetry(() => reindex(ctx, id), {
-    retries: 13,
+  pRetry(() => reindexWithOthers(ctx, id), {
+    retries: 10,
     minTimeout: 30,
     factor: 1.4,
     randomize: true,

@@ -41,6 +41,16 @@ async function rewriteRegion(
   return heads;
 }
 
+/** Gives the head with the changes noted in it or, if its pages must be written again, all their entries. */
+async function planFor(ctx: Context, seen: DocumentSnapshot<Head>, heads: number, changes: Changes) {
+  const head = headIn(seen, heads);
+  const recent: Changes = { ...JSON.parse(head.changes), ...changes };
+  // A stay that leaves is taken out of the pages at once, or a quiet head would keep an erased listing for ever.
+  return Object.keys(recent).length > CHANGES_PER_HEAD || Object.values(recent).includes(null)
+    ? { seen, entries: applyChanges(await entriesUnder(ctx, seen.id, head), changes) }
+    : { seen, head: { ...head, changes: JSON.stringify(recent) } };
+}
+
 async function changeRegion(
   ctx: Context,
   batch: WriteBatch,
@@ -48,21 +58,19 @@ async function changeRegion(
   heads: number,
   changes: Changes,
 ): Promise<number> {
-  const [listingId, ...others] = Object.keys(changes);
-  if (!heads || !listingId || others.length) return rewriteRegion(ctx, batch, region, heads, heads, changes);
+  if (!heads) return rewriteRegion(ctx, batch, region, 0, 1, changes);
+  const byHead: Record<string, Changes> = {};
+  for (const [id, entry] of Object.entries(changes))
+    (byHead[`${region}_${shardOf(id, heads)}`] ??= {})[id] = entry;
+  const touched = await readHeads(ctx, Object.keys(byHead));
+  const plans = await Promise.all(touched.map((seen) => planFor(ctx, seen, heads, byHead[seen.id] ?? {})));
 
-  const seen = await ctx.store.searchHeads.doc(`${region}_${shardOf(listingId, heads)}`).get();
-  const head = headIn(seen, heads);
-  const recent: Changes = { ...JSON.parse(head.changes), ...changes };
-  // A stay that leaves is taken out of the pages at once, or a quiet head would keep an erased listing for ever.
-  if (changes[listingId] && Object.keys(recent).length <= CHANGES_PER_HEAD) {
-    replaceUnchanged(batch, seen, { ...head, changes: JSON.stringify(recent) });
-    return heads;
-  }
-  const entries = applyChanges(await entriesUnder(ctx, seen.id, head), changes);
-  if (headsFor(entries.length * heads) > heads)
+  if (plans.some(({ entries }) => entries && headsFor(entries.length * heads) > heads))
     return rewriteRegion(ctx, batch, region, heads, heads + 1, changes);
-  writePages(ctx, batch, seen, heads, entries);
+  for (const { seen, head, entries } of plans) {
+    if (entries) writePages(ctx, batch, seen, heads, entries);
+    else replaceUnchanged(batch, seen, head);
+  }
   return heads;
 }
 
