@@ -1,4 +1,3 @@
-import { membersOnly } from '@/components/layouts/membersOnly';
-import { NoticesScreen } from '@/screens/messages/NoticesScreen';
+import { membersOnly } from '@/screens/membersOnly';
 
-export default membersOnly(NoticesScreen);
+export default membersOnly('NoticesScreen');

@@ -1,4 +1,3 @@
-import { membersOnly } from '@/components/layouts/membersOnly';
-import { RewardsScreen } from '@/screens/guest/rewards/RewardsScreen';
+import { membersOnly } from '@/screens/membersOnly';
 
-export default membersOnly(RewardsScreen);
+export default membersOnly('RewardsScreen');

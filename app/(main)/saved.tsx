@@ -1,4 +1,3 @@
-import { membersOnly } from '@/components/layouts/membersOnly';
-import { SavedScreen } from '@/screens/guest/SavedScreen';
+import { membersOnly } from '@/screens/membersOnly';
 
-export default membersOnly(SavedScreen);
+export default membersOnly('SavedScreen');

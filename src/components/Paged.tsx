@@ -87,6 +87,7 @@ export function PagedList<Item>({
         pages.hasNextPage && !pages.isFetchingNextPage && !pages.error && pages.fetchNextPage?.()
       }
       onEndReachedThreshold={2}
+      keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.cell}
       ListHeaderComponent={header ? <Column style={styles.cell}>{header}</Column> : null}

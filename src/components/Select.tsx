@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useConcealed } from '@/stores/lock';
 import { Choice } from './Chips';
 import { Field } from './Field';
 import { Line } from './Flex';
@@ -20,6 +21,8 @@ interface SelectProps<Value> extends Labelled {
 export function Select<Value>({ value, options, labelOf = String, onChange, ...row }: SelectProps<Value>) {
   const { t } = useTranslation();
   const [search, setSearch] = useState<string | null>(null);
+  // It may lie over another sheet, and iOS can leave that one standing if the lock hides both at once.
+  if (useConcealed() && search !== null) setSearch(null);
   const choose = (option: Value) => {
     setSearch(null);
     onChange(option);

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWide } from '@/hooks/useWide';
-import { useLocked, usePresence } from '@/stores/lock';
+import { useConcealed, useLocked } from '@/stores/lock';
 import { corners, sizes, space, useColors } from '@/theme';
 import { IconAction } from './Action';
 import { Column, Line } from './Flex';
@@ -24,7 +24,8 @@ export function Sheet({ title, onClose, children, footer }: SheetProps) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const [wide, locked, focused] = [useWide(), useLocked(), useIsFocused()];
-  const inFront = usePresence((presence) => presence.inFront);
+  const concealed = useConcealed();
+  // Not animated: iOS cannot present one modal while another is sliding away.
   return (
     <Modal
       transparent
@@ -65,7 +66,7 @@ export function Sheet({ title, onClose, children, footer }: SheetProps) {
           )}
         </View>
       </KeyboardAvoidingView>
-      {!inFront && <Cover />}
+      {concealed && <Cover />}
     </Modal>
   );
 }

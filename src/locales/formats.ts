@@ -44,7 +44,7 @@ export function formatsFor(language: Language, locale: string) {
         addSuffix: true,
         locale: dates,
       }),
-    country: (code: string) => [countries[code] ?? code].flat()[0] ?? code,
+    country: (code: string) => countries[code] ?? code,
   };
 }
 

@@ -4,7 +4,7 @@ import { initReactI18next } from 'react-i18next';
 import type { Language } from '@domain/accounts/user';
 import english from './packs/en';
 
-type Pack = Pick<typeof english, 'dates'> & { text: object; countries: Record<string, string | string[]> };
+type Pack = Pick<typeof english, 'dates'> & { text: object; countries: Record<string, string> };
 
 const loaders: Record<Language, () => Promise<{ default: Pack }>> = {
   en: async () => ({ default: english }),

@@ -1,4 +1,3 @@
-import { membersOnly } from '@/components/layouts/membersOnly';
-import { EarningsScreen } from '@/screens/host/EarningsScreen';
+import { membersOnly } from '@/screens/membersOnly';
 
-export default membersOnly(EarningsScreen);
+export default membersOnly('EarningsScreen');

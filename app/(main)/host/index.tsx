@@ -1,4 +1,3 @@
-import { membersOnly } from '@/components/layouts/membersOnly';
-import { DashboardScreen } from '@/screens/host/DashboardScreen';
+import { membersOnly } from '@/screens/membersOnly';
 
-export default membersOnly(DashboardScreen);
+export default membersOnly('DashboardScreen');

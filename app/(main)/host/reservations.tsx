@@ -1,4 +1,3 @@
-import { membersOnly } from '@/components/layouts/membersOnly';
-import { ReservationsScreen } from '@/screens/host/ReservationsScreen';
+import { membersOnly } from '@/screens/membersOnly';
 
-export default membersOnly(ReservationsScreen);
+export default membersOnly('ReservationsScreen');

@@ -1,4 +1,3 @@
-import { membersOnly } from '@/components/layouts/membersOnly';
-import { ThreadScreen } from '@/screens/messages/ThreadScreen';
+import { membersOnly } from '@/screens/membersOnly';
 
-export default membersOnly(ThreadScreen);
+export default membersOnly('ThreadScreen');

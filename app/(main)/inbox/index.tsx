@@ -1,4 +1,3 @@
-import { membersOnly } from '@/components/layouts/membersOnly';
-import { InboxScreen } from '@/screens/messages/InboxScreen';
+import { membersOnly } from '@/screens/membersOnly';
 
-export default membersOnly(InboxScreen);
+export default membersOnly('InboxScreen');

@@ -1,4 +1,3 @@
-import { membersOnly } from '@/components/layouts/membersOnly';
-import { InvoiceScreen } from '@/screens/guest/trips/InvoiceScreen';
+import { membersOnly } from '@/screens/membersOnly';
 
-export default membersOnly(InvoiceScreen);
+export default membersOnly('InvoiceScreen');

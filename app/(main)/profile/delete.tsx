@@ -1,4 +1,3 @@
-import { membersOnly } from '@/components/layouts/membersOnly';
-import { DeletionScreen } from '@/screens/account/DeletionScreen';
+import { membersOnly } from '@/screens/membersOnly';
 
-export default membersOnly(DeletionScreen);
+export default membersOnly('DeletionScreen');

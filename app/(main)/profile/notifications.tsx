@@ -1,4 +1,3 @@
-import { membersOnly } from '@/components/layouts/membersOnly';
-import { NotificationsScreen } from '@/screens/account/NotificationsScreen';
+import { membersOnly } from '@/screens/membersOnly';
 
-export default membersOnly(NotificationsScreen);
+export default membersOnly('NotificationsScreen');

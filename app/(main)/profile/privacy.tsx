@@ -1,4 +1,3 @@
-import { membersOnly } from '@/components/layouts/membersOnly';
-import { PrivacyScreen } from '@/screens/account/PrivacyScreen';
+import { membersOnly } from '@/screens/membersOnly';
 
-export default membersOnly(PrivacyScreen);
+export default membersOnly('PrivacyScreen');

@@ -1,4 +1,3 @@
-import { membersOnly } from '@/components/layouts/membersOnly';
-import { TripsScreen } from '@/screens/guest/trips/TripsScreen';
+import { membersOnly } from '@/screens/membersOnly';
 
-export default membersOnly(TripsScreen);
+export default membersOnly('TripsScreen');

@@ -1,5 +1,5 @@
 import { getCalendars } from 'expo-localization';
-import { lazy, Suspense } from 'react';
+import { Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { monthOf, plusDays } from '@domain/dates';
@@ -7,12 +7,12 @@ import { useFormat } from '@/hooks/useFormat';
 import { sizes } from '@/theme';
 import { IconAction } from '../Action';
 import { Column, Line } from '../Flex';
+import { lazyPart } from '../lazyPart';
 import { Skeleton } from '../Skeleton';
 import { Small, Strong } from '../Type';
 import type { Days } from './MonthGrid';
 
-// The calendar library is large and the first page has no need of it.
-const MonthGrid = lazy(() => import('./MonthGrid').catch(() => ({ default: () => <></> })));
+const MonthGrid = lazyPart(() => import('./MonthGrid'));
 
 const A_SUNDAY = '2023-01-01';
 const SIX_WEEKS = 6 * (sizes.touch + 2);

@@ -3,6 +3,7 @@ import { unreadCount } from '@domain/messages/thread';
 import { sumOf } from '@domain/money/amounts';
 import { useInSight } from '@/hooks/useInSight';
 import { useLiveAccount } from '@/hooks/useLiveAccount';
+import { useMemberScreens } from '@/screens/membersOnly';
 import { usePreferences } from '@/stores/preferences';
 import { useActivity, useSession } from '@/stores/session';
 import { DrawerShell, type DrawerEntry } from './DrawerShell';
@@ -19,6 +20,7 @@ function Navigation() {
   const mode = usePreferences((preferences) => preferences.mode);
   const threads = useActivity(({ unreadThreads }) => unreadThreads).filter(useInSight());
   useLiveAccount();
+  useMemberScreens();
 
   const byMode: Record<typeof mode, DrawerEntry[]> = {
     guest: [

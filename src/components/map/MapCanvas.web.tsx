@@ -1,10 +1,10 @@
-import { lazy, Suspense, useEffect, useRef, useState } from 'react';
+import { Suspense, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '@/theme';
+import { lazyPart } from '../lazyPart';
 import type { MapProps } from './types';
 
-// With no network the map stays blank, and the rest of the screen works.
-const DrawnMap = lazy(() => import('./web/DrawnMap').catch(() => ({ default: () => <></> })));
+const DrawnMap = lazyPart(() => import('./web/DrawnMap'));
 
 /** The world's outlines are large, so they load only once a map comes into view. */
 export function MapCanvas(props: MapProps) {

@@ -1,5 +1,5 @@
 import { de as dates } from 'date-fns/locale/de';
-import { countries } from 'i18n-iso-countries/langs/de.json';
+import countries from '../countries/de.json';
 import words from '@domain/words/de.json';
 import text from '../de.json';
 

@@ -1,5 +1,5 @@
 import { enUS as dates } from 'date-fns/locale/en-US';
-import { countries } from 'i18n-iso-countries/langs/en.json';
+import countries from '../countries/en.json';
 import words from '@domain/words/en.json';
 import text from '../en.json';
 

@@ -1,5 +1,5 @@
 import { es as dates } from 'date-fns/locale/es';
-import { countries } from 'i18n-iso-countries/langs/es.json';
+import countries from '../countries/es.json';
 import words from '@domain/words/es.json';
 import text from '../es.json';
 

@@ -31,7 +31,7 @@ export function DeletionScreen() {
   return (
     <Screen
       title={t('deletion.title')}
-      parent="/profile/privacy"
+      parent="/profile"
       footer={
         answer.data?.blocking.length === 0 && (
           <Action online danger label={t('deletion.title')} onPress={() => setConfirming(true)} />

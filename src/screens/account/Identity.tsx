@@ -5,7 +5,7 @@ import { Action, IconAction } from '@/components/Action';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { Field } from '@/components/Field';
 import { Column, Line } from '@/components/Flex';
-import type { MemberProps } from '@/components/layouts/membersOnly';
+import type { MemberProps } from '@/screens/membersOnly';
 import { Avatar } from '@/components/Photo';
 import { ErrorNote } from '@/components/Status';
 import { Headline, Note } from '@/components/Type';

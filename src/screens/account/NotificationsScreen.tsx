@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { outsideText } from '@domain/messages/wording';
 import { Card, Hero } from '@/components/Card';
 import { Column, Line } from '@/components/Flex';
-import type { MemberProps } from '@/components/layouts/membersOnly';
+import type { MemberProps } from '@/screens/membersOnly';
 import { Screen } from '@/components/layouts/Screen';
 import { Logo } from '@/components/Photo';
 import { SettingToggle } from '@/components/SettingToggle';

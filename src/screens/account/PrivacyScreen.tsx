@@ -1,10 +1,9 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Action } from '@/components/Action';
 import { Section } from '@/components/Card';
 import { FormSheet } from '@/components/FormSheet';
-import type { MemberProps } from '@/components/layouts/membersOnly';
+import type { MemberProps } from '@/screens/membersOnly';
 import { Screen } from '@/components/layouts/Screen';
 import { Row } from '@/components/Row';
 import { SettingToggle } from '@/components/SettingToggle';
@@ -100,12 +99,6 @@ export function PrivacyScreen({ user }: MemberProps) {
           label={t('privacy.download')}
           busy={download.busy}
           onPress={download.run}
-        />
-        <Row
-          danger
-          icon="delete-outline"
-          title={t('deletion.title')}
-          onPress={() => router.push('/profile/delete')}
         />
       </Section>
     </Screen>

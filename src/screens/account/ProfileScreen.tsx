@@ -8,9 +8,8 @@ import { Card, Hero, Section } from '@/components/Card';
 import { Choice } from '@/components/Chips';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { HelpSheet } from '@/components/HelpSheet';
-import { SignInPrompt } from '@/components/layouts/membersOnly';
+import { memberPart, SignInPrompt } from '@/screens/membersOnly';
 import { Screen } from '@/components/layouts/Screen';
-import { PayoutDetailsRow } from '@/components/PayoutDetailsRow';
 import { Row } from '@/components/Row';
 import { Select } from '@/components/Select';
 import { Small } from '@/components/Type';
@@ -20,7 +19,9 @@ import { useSignOut } from '@/hooks/useSignOut';
 import { call } from '@/services/calls.service';
 import { usePreferences } from '@/stores/preferences';
 import { useSession } from '@/stores/session';
-import { Identity } from './Identity';
+
+const Identity = memberPart((parts) => parts.Identity);
+const PayoutDetailsRow = memberPart((parts) => parts.PayoutDetailsRow);
 
 const prefer = usePreferences.setState;
 
@@ -128,6 +129,12 @@ export function ProfileScreen() {
         <Card>
           <Row icon="logout" title={t('profile.signOut')} onPress={signOut} />
           <Row icon="devices" title={t('profile.signOutEverywhere')} onPress={() => setSheet('everywhere')} />
+          <Row
+            danger
+            icon="delete-outline"
+            title={t('deletion.title')}
+            onPress={() => router.push('/profile/delete')}
+          />
         </Card>
       )}
       <Small centred>{t('profile.credits')}</Small>

@@ -17,6 +17,12 @@ maybeCompleteAuthSession();
 // Google gives a web page the ID token itself. A phone gets a code to swap for it.
 const usesCode = Platform.OS !== 'web';
 
+// Google sends a phone back only to a scheme that is the app's own id.
+const appId =
+  Platform.OS === 'ios'
+    ? Constants.expoConfig?.ios?.bundleIdentifier
+    : Constants.expoConfig?.android?.package;
+
 export function GoogleButton({ clientId, onFailed }: { clientId: string; onFailed(error: unknown): void }) {
   const { t } = useTranslation();
   const { language } = useFormat();
@@ -26,7 +32,7 @@ export function GoogleButton({ clientId, onFailed }: { clientId: string; onFaile
   const redirectUri = makeRedirectUri({
     scheme: 'porchlight',
     path: 'sign-in',
-    native: `${Constants.expoConfig?.android?.package}:/sign-in`,
+    native: `${appId}:/sign-in`,
   });
   const [request, , prompt] = useAuthRequest(
     {

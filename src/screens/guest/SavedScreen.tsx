@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { limits } from '@domain/limits';
 import { Action } from '@/components/Action';
 import { Line } from '@/components/Flex';
-import type { MemberProps } from '@/components/layouts/membersOnly';
+import type { MemberProps } from '@/screens/membersOnly';
 import { Screen } from '@/components/layouts/Screen';
 import { Empty } from '@/components/Loaded';
 import { byId, PagedList } from '@/components/Paged';

@@ -8,7 +8,7 @@ import { TripCard } from '@/components/booking/TripCard';
 import { Card, Hero, Section } from '@/components/Card';
 import { Ring } from '@/components/charts/Ring';
 import { Column, Line } from '@/components/Flex';
-import type { MemberProps } from '@/components/layouts/membersOnly';
+import type { MemberProps } from '@/screens/membersOnly';
 import { Screen } from '@/components/layouts/Screen';
 import { Loaded } from '@/components/Loaded';
 import { byId, PagedRows } from '@/components/Paged';

@@ -5,7 +5,7 @@ import type { ResultOf } from '@domain/operations';
 import { IconAction } from '@/components/Action';
 import { OutOfSight } from '@/components/booking/PrivateTrips';
 import { EmergencyAdvice } from '@/components/HelpSheet';
-import type { MemberProps } from '@/components/layouts/membersOnly';
+import type { MemberProps } from '@/screens/membersOnly';
 import { Screen } from '@/components/layouts/Screen';
 import { Loaded } from '@/components/Loaded';
 import { Composer } from '@/components/messages/Composer';

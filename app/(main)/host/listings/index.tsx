@@ -1,4 +1,3 @@
-import { membersOnly } from '@/components/layouts/membersOnly';
-import { ListingsScreen } from '@/screens/host/ListingsScreen';
+import { membersOnly } from '@/screens/membersOnly';
 
-export default membersOnly(ListingsScreen);
+export default membersOnly('ListingsScreen');

@@ -1,4 +1,3 @@
-import { membersOnly } from '@/components/layouts/membersOnly';
-import { CheckoutScreen } from '@/screens/guest/checkout/CheckoutScreen';
+import { membersOnly } from '@/screens/membersOnly';
 
-export default membersOnly(CheckoutScreen);
+export default membersOnly('CheckoutScreen');

@@ -1,4 +1,3 @@
-import { membersOnly } from '@/components/layouts/membersOnly';
-import { ConfirmationScreen } from '@/screens/guest/trips/ConfirmationScreen';
+import { membersOnly } from '@/screens/membersOnly';
 
-export default membersOnly(ConfirmationScreen);
+export default membersOnly('ConfirmationScreen');

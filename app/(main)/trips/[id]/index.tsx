@@ -1,4 +1,3 @@
-import { membersOnly } from '@/components/layouts/membersOnly';
-import { BookingScreen } from '@/screens/guest/trips/BookingScreen';
+import { membersOnly } from '@/screens/membersOnly';
 
-export default membersOnly(BookingScreen);
+export default membersOnly('BookingScreen');

@@ -13,7 +13,7 @@ import { Action } from '@/components/Action';
 import { Card, Section } from '@/components/Card';
 import { Choice } from '@/components/Chips';
 import { Field } from '@/components/Field';
-import type { MemberProps } from '@/components/layouts/membersOnly';
+import type { MemberProps } from '@/screens/membersOnly';
 import { Screen } from '@/components/layouts/Screen';
 import { Loaded } from '@/components/Loaded';
 import { Row, Toggle } from '@/components/Row';

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { refuse } from '@domain/errors';
+import { isRefusal, refuse } from '@domain/errors';
 import { NEUTRAL_DESCRIPTOR, type Quote } from '@domain/money/quote';
 import type { Order } from '@domain/operations/trips';
 import { useRuntime } from '@/config/runtime';
@@ -32,14 +32,10 @@ export function usePayment(wish: Wish, quote: Quote) {
     const token = await asked.catch(() => refuse('payment_failed'));
     if (!token) return;
     const payment = { method: card ? 'card' : 'apple_pay', token } as const;
-    const { booking } = await once((requestId) =>
-      act('bookStay', {
-        ...wish,
-        payment,
-        requestId,
-        expectedTotal: quote.total,
-        redeemPoints: quote.pointsRedeemed,
-      }),
+    const order = { ...wish, payment, expectedTotal: quote.total, redeemPoints: quote.pointsRedeemed };
+    const { booking } = await once((requestId) => act('bookStay', { ...order, requestId })).catch((error) =>
+      // With no answer the card may or may not have been charged, and the guest should hear just that.
+      isRefusal(error, 'offline', 'unexpected') ? refuse('payment_pending') : Promise.reject(error),
     );
     if (wish.keepPrivate) forgetSearches();
     useActivity.setState({ tripAtHand: booking.id });

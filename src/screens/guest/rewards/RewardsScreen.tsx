@@ -3,7 +3,7 @@ import { sumOf } from '@domain/money/amounts';
 import { convert, type Money } from '@domain/money/currencies';
 import { worthOfPoints } from '@domain/money/points';
 import { Card, Hero, Section } from '@/components/Card';
-import type { MemberProps } from '@/components/layouts/membersOnly';
+import type { MemberProps } from '@/screens/membersOnly';
 import { Screen } from '@/components/layouts/Screen';
 import { Loaded } from '@/components/Loaded';
 import { byId, PagedRows } from '@/components/Paged';

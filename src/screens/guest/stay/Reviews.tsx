@@ -1,13 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
-import { limits } from '@domain/limits';
 import type { Listing } from '@domain/listings/listing';
 import { Action, IconAction } from '@/components/Action';
 import { Section } from '@/components/Card';
 import { Meter } from '@/components/charts/Meter';
 import { Column, Line } from '@/components/Flex';
-import { FormSheet } from '@/components/FormSheet';
 import { byId, PagedRows } from '@/components/Paged';
 import { Avatar } from '@/components/Photo';
 import { Callout } from '@/components/Status';
@@ -15,6 +13,9 @@ import { STARS, Stars } from '@/components/stay/Rating';
 import { Body, Figure, Note, Small, Strong } from '@/components/Type';
 import { useFormat } from '@/hooks/useFormat';
 import { usePages } from '@/hooks/useOperation';
+import { memberPart } from '@/screens/membersOnly';
+
+const ReplySheet = memberPart((parts) => parts.ReplySheet);
 
 function Summary({
   listing: { ratingAvg, reviewCount, ratingCounts, welcomeAnswers, welcomeYes },
@@ -103,23 +104,7 @@ export function Reviews({
           </Column>
         )}
       </PagedRows>
-      {answering && (
-        <FormSheet
-          title={t('reviews.hostReply')}
-          action={t('reviews.post')}
-          operation="replyToReview"
-          onClose={() => setAnswering(null)}
-          toInput={({ reply }) => ({ reviewId: answering, reply })}
-          fields={{
-            reply: {
-              label: t('reviews.reply'),
-              hint: t('reviews.replyOnce'),
-              multiline: true,
-              limit: limits.review,
-            },
-          }}
-        />
-      )}
+      {answering && <ReplySheet reviewId={answering} onClose={() => setAnswering(null)} />}
     </Section>
   );
 }

@@ -5,16 +5,19 @@ import { cardOf } from '@domain/search/search';
 import { Action } from '@/components/Action';
 import { Screen } from '@/components/layouts/Screen';
 import { isGone, Loaded } from '@/components/Loaded';
-import { ReportSheet, type Reported } from '@/components/ReportSheet';
+import type { Reported } from '@/components/ReportSheet';
 import { Heart } from '@/components/stay/Heart';
 import { useTappedCard } from '@/components/stay/StayCardView';
 import { StayHeading, StayOverview, StaySurroundings } from '@/components/stay/StayDetails';
 import { useRead } from '@/hooks/useOperation';
+import { memberPart } from '@/screens/membersOnly';
 import { ifSignedIn } from '@/utils/navigation';
 import { datesIn, guestsIn } from '../search/params';
 import { Availability, BookingBar } from './Booker';
 import { HostCard } from './HostCard';
 import { Reviews } from './Reviews';
+
+const ReportSheet = memberPart((parts) => parts.ReportSheet);
 
 export function StayScreen() {
   const { t } = useTranslation();

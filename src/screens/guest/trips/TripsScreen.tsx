@@ -6,7 +6,7 @@ import { Action } from '@/components/Action';
 import { GroupTabs } from '@/components/booking/GroupTabs';
 import { PrivateTripsSwitch } from '@/components/booking/PrivateTrips';
 import { TripCard } from '@/components/booking/TripCard';
-import type { MemberProps } from '@/components/layouts/membersOnly';
+import type { MemberProps } from '@/screens/membersOnly';
 import { Screen } from '@/components/layouts/Screen';
 import { Empty } from '@/components/Loaded';
 import { byId, PagedList } from '@/components/Paged';

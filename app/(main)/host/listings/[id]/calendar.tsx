@@ -1,4 +1,3 @@
-import { membersOnly } from '@/components/layouts/membersOnly';
-import { CalendarScreen } from '@/screens/host/calendar/CalendarScreen';
+import { membersOnly } from '@/screens/membersOnly';
 
-export default membersOnly(CalendarScreen);
+export default membersOnly('CalendarScreen');

@@ -1,4 +1,3 @@
-import { membersOnly } from '@/components/layouts/membersOnly';
-import { EditorScreen } from '@/screens/host/editor/EditorScreen';
+import { membersOnly } from '@/screens/membersOnly';
 
-export default membersOnly(EditorScreen);
+export default membersOnly('EditorScreen');
