@@ -1,22 +1,54 @@
 import { focusManager } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
 import { preventScreenCaptureAsync } from 'expo-screen-capture';
 import { useEffect, type ReactNode } from 'react';
-import { AppState, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import {
+  AppState,
+  BackHandler,
+  Keyboard,
+  Platform,
+  StyleSheet,
+  View,
+  type AppStateStatus,
+  type ViewStyle,
+} from 'react-native';
 import { useLocked, usePresence } from '@/stores/lock';
 import { useActivity } from '@/stores/session';
 import { Cover } from './Cover';
 import { Unlock } from './Unlock';
 
+function close() {
+  Keyboard.dismiss();
+  usePresence.setState({ opened: false });
+  useActivity.setState({ showPrivate: false, tripAtHand: '' });
+}
+
+function follow(state: AppStateStatus) {
+  const inFront = state !== 'background' && state !== 'inactive';
+  usePresence.setState({ inFront });
+  focusManager.setFocused(inFront);
+  if (state === 'background') close();
+}
+
+/** Android can rebuild its window while the stores live on, so each mount starts from what is true now. */
 function watchPresence() {
   // Android takes its picture for the app switcher before any cover could be drawn. This makes that picture blank.
-  if (Platform.OS === 'android') void preventScreenCaptureAsync();
-  const subscription = AppState.addEventListener('change', (state) => {
-    usePresence.setState({ inFront: state === 'active' });
-    focusManager.setFocused(state === 'active');
-    if (state !== 'background') return;
-    Keyboard.dismiss();
-    usePresence.setState({ opened: false });
-    useActivity.setState({ showPrivate: false, tripAtHand: '' });
+  // The library skips a key that it has seen, which would leave a rebuilt window unguarded.
+  if (Platform.OS === 'android') void preventScreenCaptureAsync(randomUUID());
+  follow(AppState.currentState);
+  const subscription = AppState.addEventListener('change', follow);
+  return () => {
+    subscription.remove();
+    // Nothing watches while the crash screen is up, and the phone may change hands.
+    close();
+  };
+}
+
+/** Android's Back would otherwise walk through the screens behind the lock. */
+function leaveOnBack() {
+  const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+    BackHandler.exitApp();
+    return true;
   });
   return () => subscription.remove();
 }
@@ -26,15 +58,22 @@ export function LockGate({ children }: { children: ReactNode }) {
   const locked = useLocked();
   const inFront = usePresence((presence) => presence.inFront);
   useEffect(() => watchPresence(), []);
+  useEffect(() => (locked && Platform.OS === 'android' ? leaveOnBack() : undefined), [locked]);
   return (
     <>
-      <View style={locked ? styles.hidden : styles.shown}>{children}</View>
-      {(locked || !inFront) && <Cover>{locked && <Unlock />}</Cover>}
+      <View collapsable={false} aria-hidden={locked} style={[styles.screens, locked && styles.hidden]}>
+        {children}
+      </View>
+      {(locked || !inFront) && <Cover>{inFront && <Unlock />}</Cover>}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  shown: { flex: 1 },
-  hidden: { display: 'none' },
+  screens: { flex: 1 },
+  // iOS destroys the native views under `display: none`, and with them the stack, scroll positions and the map.
+  hidden: Platform.select<ViewStyle>({
+    ios: { opacity: 0, pointerEvents: 'none' },
+    default: { display: 'none' },
+  }),
 });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useNow } from '@/hooks/useNow';
 import { useSignOut } from '@/hooks/useSignOut';
-import { PIN_LENGTH, tryBiometrics, tryPin } from '@/services/lock.service';
+import { PIN_LENGTH, secondsToWait, tryBiometrics, tryPin } from '@/services/lock.service';
 import { useLock } from '@/stores/lock';
 import { Action } from '../Action';
 import { CodeInput } from '../CodeInput';
@@ -13,9 +13,10 @@ import { Note, Title } from '../Type';
 
 export function Unlock() {
   const { t } = useTranslation();
-  const { biometrics, failures, retryAt } = useLock();
+  const { biometrics, failures } = useLock();
   const [pin, setPin] = useState('');
-  const wait = Math.ceil((retryAt - useNow(250)) / 1_000);
+  useNow(250);
+  const wait = secondsToWait();
   const signOut = useSignOut();
   return (
     <Column gap="l" style={styles.form}>
