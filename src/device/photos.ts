@@ -21,7 +21,8 @@ export async function pickPhotos(most: number): Promise<string[]> {
     selectionLimit: most,
     orderedSelection: true,
   }).catch(() => refuse('photo_unreadable'));
-  return picked.assets?.map((asset) => asset.uri) ?? [];
+  // The picker of older Android phones ignores the limit.
+  return picked.assets?.slice(0, most).map((asset) => asset.uri) ?? [];
 }
 
 /** Crops and shrinks a photo on the phone, and gives it as base64. */

@@ -1,6 +1,6 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import MapView, { Circle, Marker, type LatLng, type Region } from 'react-native-maps';
+import MapView, { Circle, Marker, type BoundingBox, type LatLng, type Region } from 'react-native-maps';
 import { useTheme } from 'react-native-paper';
 import { KM_PER_DEGREE, wrapLongitude, type Point } from '@domain/geo';
 import { AREA_RADIUS_KM } from '@domain/listings/area';
@@ -28,6 +28,13 @@ const boundsOf = ({ latitude, longitude, latitudeDelta, longitudeDelta }: Region
   east: wrapLongitude(longitude + ((longitudeDelta + 360) % 360) / 2),
 });
 
+const boundsBetween = ({ southWest, northEast }: BoundingBox) => ({
+  south: southWest.latitude,
+  north: northEast.latitude,
+  west: wrapLongitude(southWest.longitude),
+  east: wrapLongitude(northEast.longitude),
+});
+
 export function MapCanvas({
   label,
   focus: { lat, lng, radiusKm },
@@ -43,14 +50,25 @@ export function MapCanvas({
   const map = useRef<MapView>(null);
   // Apple's map does not say whether a finger moved it.
   const touched = useRef(false);
+  const [ready, setReady] = useState(false);
+  const wanted = useMemo(() => regionAround(lat, lng, radiusKm), [lat, lng, radiusKm]);
+  const [first] = useState(wanted);
   useEffect(() => {
+    // Android drops a move made before the map is ready, and throws on one made before its first layout.
+    if (!ready || wanted === first) return;
     touched.current = false;
-    map.current?.animateToRegion(regionAround(lat, lng, radiusKm), 0);
-  }, [lat, lng, radiusKm]);
+    map.current?.animateToRegion(wanted, 0);
+  }, [ready, wanted, first]);
+
+  // The map widens a region to its own shape, so only the map knows what it shows.
+  async function reportFirstView() {
+    setReady(true);
+    const shown = await map.current?.getMapBoundaries().catch(() => null);
+    onViewChange?.(shown ? boundsBetween(shown) : boundsOf(first), false);
+  }
 
   const choose = ({ nativeEvent: { coordinate } }: { nativeEvent: { coordinate: LatLng } }) =>
     onPressPoint?.({ lat: coordinate.latitude, lng: coordinate.longitude });
-  const first = regionAround(lat, lng, radiusKm);
   return (
     <MapView
       ref={map}
@@ -64,7 +82,7 @@ export function MapCanvas({
       moveOnMarkerPress={false}
       onTouchStart={() => (touched.current = true)}
       onPress={choose}
-      onMapReady={() => onViewChange?.(boundsOf(first), false)}
+      onMapReady={reportFirstView}
       onRegionChangeComplete={(region) => onViewChange?.(boundsOf(region), touched.current)}
       style={styles.map}
     >
