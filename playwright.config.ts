@@ -4,6 +4,7 @@ import { chromiumLaunch } from './dev/servers/prerequisites';
 
 export default defineConfig({
   testDir: 'test/acceptance',
+  globalSetup: './test/acceptance/backstage/bundle.ts',
   // One at a time: the tests share the emulators' clock, and some of them move it.
   workers: 1,
   timeout: 120_000,

@@ -1,7 +1,7 @@
 export const PROJECT_ID = 'demo-porchlight';
 
 /** Each set of servers has ports of its own, so that tests and benchmarks can run beside `npm run dev`. */
-export const portOffsets = { dev: 0, test: 10_000, bench: 20_000 };
+export const portOffsets = { dev: 0, test: 10_000, bench: 20_000, appBench: 40_000 };
 
 export const portsAt = (offset: number) => ({
   auth: 9099 + offset,

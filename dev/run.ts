@@ -40,13 +40,13 @@ runCommand(async (onExit) => {
   await seedWorld(await connect(), console.log);
 
   console.log('Starting the app and the console');
+  process.env.REACT_NATIVE_PACKAGER_HOSTNAME = host;
   const servers = (['app', 'console'] as const).map((name) => {
-    const server = expo(['start', '--port', String(ports[name])], {
+    const server = expo(['start', '--port', String(ports[name]), ...(lan ? [] : ['--localhost'])], {
       cwd: `dev/${name}`,
       stdin: 'ignore',
       stdout: 'ignore',
       stderr: 'inherit',
-      env: { REACT_NATIVE_PACKAGER_HOSTNAME: host },
     });
     onExit(() => server.kill());
     return server;
@@ -64,8 +64,8 @@ runCommand(async (onExit) => {
   );
   console.log(`
 Porchlight is ready. Ctrl-C stops it and keeps the data.
-  App        http://${host}:${ports.app}${lan ? `  (Expo Go: exp://${host}:${ports.app})` : ''}
-  Console    http://${host}:${ports.console}
+  App        http://localhost:${ports.app}${lan ? `  (Expo Go: exp://${host}:${ports.app})` : ''}
+  Console    http://localhost:${ports.console}
   Dev page   ${devPage}  (logins, sign-in codes, cards, clock)`);
   await ended;
 });

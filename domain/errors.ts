@@ -17,6 +17,7 @@ export const errorCodes = [
   'code_wrong',
   'code_expired',
   'code_locked',
+  'too_many_codes',
   'delivery_failed',
   'social_refused',
   'phone_invalid',

@@ -6,7 +6,7 @@ export const expo = (args: string[], options: Options) =>
   execa('expo', args, {
     ...options,
     preferLocal: true,
-    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', BROWSER: 'none', ...options.env },
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', BROWSER: 'none' },
   });
 
 export const exportExpo = (root: string, outputDir: string, platforms = ['web'], flags: string[] = []) =>

@@ -1,1 +1,1 @@
-export { ScreenStack as default } from '@/components/layouts/DrawerShell';
+export { ScreenStack as default } from '@/components/layouts/ScreenStack';

@@ -1,3 +1,4 @@
+import { FieldValue } from 'firebase-admin/firestore';
 import pMap from 'p-map';
 import type { Point } from '@domain/geo';
 import { needsProtection } from '@domain/laws';
@@ -9,9 +10,11 @@ import { NO_REPUTATION, type HostListing, type Reputation } from '@domain/listin
 import { publicCopy } from '@domain/listings/publicCopy';
 import { toMajor } from '@domain/money/amounts';
 import { convert, currencyOfCountry } from '@domain/money/currencies';
+import { pick } from '@domain/pick';
 import { stamp, type Context } from '@server/core/context';
 import { shardOf } from '@server/core/ids';
 import { chunksOf } from '@server/core/paging';
+import { readAll } from '@server/core/store';
 import { timeZoneAt } from '@server/listings/location';
 import { entryOf } from '@server/search/entries';
 import { indexInBulk } from '@server/search/upkeep';
@@ -175,7 +178,13 @@ async function listingOf(
 
 /** Publishes in bulk. Without `editable` the drafts are left out, which saves a quarter of the documents. */
 export async function loadStays(ctx: Context, stays: SampleStay[], { editable = true } = {}): Promise<void> {
-  const { hostListings, listings, calendars, drafts } = ctx.store;
+  const { hostListings, listings, calendars, drafts, pinSpots, users } = ctx.store;
+  const hosts = await readAll([...new Set(stays.map(({ hostId }) => hostId))].map((id) => users.doc(id)));
+  await Promise.all(
+    hosts.map(
+      (host) => host && !host.isHost && users.doc(host.id).update({ isHost: true, pledgedAt: stamp(ctx) }),
+    ),
+  );
   const hashes = await pictureHashes(ctx);
 
   const load = async (chunk: SampleStay[]) => {
@@ -190,11 +199,17 @@ export async function loadStays(ctx: Context, stays: SampleStay[], { editable = 
         .set(listings.doc(id), copy)
         .set(calendars.doc(id), { hostId, blocks, exportToken: null });
       if (editable) batch.set(drafts.doc(id), { id, hostId, createdAt: listing.createdAt, draft });
+      if (editable)
+        batch.set(
+          pinSpots.doc(hostId),
+          { spots: FieldValue.arrayUnion(pick(listing, 'lat', 'lng', 'approxLat', 'approxLng')) },
+          { merge: true },
+        );
       entries.push(entryOf(copy, blocks));
     }
     await batch.commit();
 
     return entries;
   };
-  await indexInBulk(ctx, (await pMap(chunksOf(stays, 120), load, { concurrency: 4 })).flat());
+  await indexInBulk(ctx, (await pMap(chunksOf(stays, 120), load, { concurrency: editable ? 1 : 4 })).flat());
 }

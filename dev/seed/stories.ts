@@ -108,6 +108,7 @@ export async function seedStories(ctx: Context): Promise<void> {
     text: 'Marta thought of everything.',
   });
   await book(other, 'marta-villa', -30, 3);
+  await book(other, 'marta-villa', -6, 2);
   await book(guest, 'sam-suite', -7, 3);
   await jobs.completeStays.run(daysAgo(2));
 

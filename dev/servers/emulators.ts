@@ -74,6 +74,7 @@ export async function startEmulators(
     detached: true,
     // The CLI finds its hub by a file in TMPDIR, and without a cap it starts a worker for every call at once.
     env: {
+      ...process.env,
       TMPDIR: folder,
       FUNCTIONS_EMULATOR_PARALLEL: '4',
       FUNCTIONS_DISCOVERY_TIMEOUT: '60',

@@ -22,6 +22,12 @@ export async function openDatabase(): Promise<Database> {
   });
 }
 
+/** After an outage the SDK may wait up to a minute before it tries again. This spares it the wait. */
+export async function reconnectDatabase(): Promise<void> {
+  await database?.disableNetwork(database.db);
+  await database?.enableNetwork(database.db);
+}
+
 const RESUBSCRIBE_AFTER = 5_000;
 
 /** The SDK resumes a listener after a dropped connection, but not after an error. This does both. */

@@ -2,6 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { onlineManager } from '@tanstack/react-query';
 import { useNetwork } from '@/stores/network';
 import { checkReach } from './calls.service';
+import { reconnectDatabase } from './database';
 
 const PROBE_EVERY = 3_000;
 
@@ -15,6 +16,7 @@ export function watchNetwork(): () => void {
   const stopListening = NetInfo.addEventListener(({ isConnected }) =>
     useNetwork.setState({ connected: isConnected !== false }),
   );
+  const stopReconnecting = onlineManager.subscribe((online) => online && void reconnectDatabase());
   const probe = setInterval(async () => {
     const { connected, reachable } = useNetwork.getState();
     // Not every platform reports a network's return, so an answer from the server settles both questions.
@@ -23,6 +25,7 @@ export function watchNetwork(): () => void {
   void checkReach();
   return () => {
     stopListening();
+    stopReconnecting();
     clearInterval(probe);
   };
 }

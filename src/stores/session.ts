@@ -25,5 +25,5 @@ export const usePushToken = deviceStore('push', {
   retired: null as string | null,
 });
 
-/** Rises at each sign-out. The screens are keyed by it, so that none keeps what was typed or shown. */
+/** Rises at each sign-out. A screen from an earlier generation is taken down at once. */
 export const useGeneration = create(() => 0);

@@ -108,6 +108,15 @@ describe('a code', () => {
     expect(await world.sentTo(email)).toHaveLength(17);
   });
 
+  test('is rationed by the day for an address, whoever asks', async () => {
+    const askFrom = (ip) =>
+      dispatch(world.ctx, 'api', { operation: 'sendSignInCode', input: { email } }, { ip });
+    for (let sent = 0; sent < 60; sent++) await askFrom(`asker ${sent}`);
+    await refused(askFrom('one more'), 'too_many_codes', { perDay: 60 });
+    world.advance(24 * HOUR);
+    expect(await askFrom('one more')).toHaveProperty('challengeId');
+  });
+
   test('is answered alike with and without an account', async () => {
     const member = await world.member();
     for (const address of [email, member.email])

@@ -2,6 +2,7 @@ import { DocumentReference, FieldValue, type Query } from 'firebase-admin/firest
 import type { User } from '@domain/accounts/user';
 import { hostCopy, type Booking } from '@domain/bookings/booking';
 import { NEUTRAL_DESCRIPTOR } from '@domain/money/quote';
+import { photoPath } from '@domain/files';
 import type { Context } from '../core/context';
 import { pagesOf } from '../core/paging';
 import type { Store } from '../core/store';
@@ -78,9 +79,13 @@ export const personalData: Record<keyof Store, Place[]> = {
   photos: [
     {
       find: where('ownerId'),
+      // A published photo is given by its address: a large host's would not fit in one reply.
       show: async (photo, ctx) => ({
         ...photo,
-        webpBase64: (await photoBytes(ctx, photo.id, 'card'))?.toString('base64'),
+        path: photoPath(photo.id, 'full'),
+        webpBase64: photo.isPublic
+          ? undefined
+          : (await photoBytes(ctx, photo.id, 'card'))?.toString('base64'),
       }),
       erase: (doc, _, ctx) => erasePhotos(ctx, [doc.id]),
     },

@@ -1,19 +1,22 @@
+import { DAY } from '@domain/dates';
 import { refuse } from '@domain/errors';
 import type { Handler } from '../core/callers';
 import { requireAdapter } from '../core/context';
-import { limitRate } from '../core/rateLimit';
+import { countUse, limitRate } from '../core/rateLimit';
 import { read } from '../core/store';
 import { accountIdOf, endSessions, startSession } from './accounts';
 import { answerChallenge, sendChallenge } from './challenges';
 
-// The tighter limit is on one asker, so that a single stranger cannot use up an address's allowance.
+// An hour's allowance for one asker, so that a stranger cannot quickly use up an address's codes.
 const CODES_PER_ASKER = 15;
-const CODES_PER_ADDRESS = 40;
+// Each code brings five guesses, so this is what bounds a patient guesser's odds.
+const CODES_A_DAY = 60;
 
 export const sendSignInCode: Handler<'sendSignInCode'> = async (ctx, { email, language }, { ip }) => {
   requireAdapter(ctx, 'mail');
   await limitRate(ctx, CODES_PER_ASKER, 'codes', email, ip);
-  await limitRate(ctx, CODES_PER_ADDRESS, 'codes', email);
+  if ((await countUse(ctx, DAY, 'codes', email)) > CODES_A_DAY)
+    refuse('too_many_codes', { perDay: CODES_A_DAY });
   // The same two reads with or without an account, so that the time taken does not tell.
   const user = await read(ctx.store.users.doc((await accountIdOf(ctx, email)) ?? 'nobody'));
   const phone = user?.settings.codesBySms ? user.phone : null;

@@ -6,20 +6,20 @@ import { derivedId } from './ids';
 import { need } from './store';
 
 /**
- * Counts one use in the current hour and gives the count. It adds first and reads after, so calls that
+ * Counts one use in the current period and gives the count. It adds first and reads after, so calls that
  * arrive together take no lock and none of them slips under the limit.
  */
-export async function countUse(ctx: Context, ...subject: string[]): Promise<number> {
-  const hour = Math.floor(ctx.now().getTime() / HOUR);
-  const counter = ctx.store.rateLimits.doc(derivedId(String(hour), ...subject));
+export async function countUse(ctx: Context, period: number, ...subject: string[]): Promise<number> {
+  const current = Math.floor(ctx.now().getTime() / period);
+  const counter = ctx.store.rateLimits.doc(derivedId(String(current), ...subject));
   await counter.set(
-    { count: FieldValue.increment(1), expireAt: Timestamp.fromMillis((hour + 1) * HOUR) },
+    { count: FieldValue.increment(1), expireAt: Timestamp.fromMillis((current + 1) * period) },
     { merge: true },
   );
   return (await need(counter)).count;
 }
 
 export async function limitRate(ctx: Context, perHour: number, ...subject: string[]): Promise<void> {
-  if ((await countUse(ctx, ...subject)) <= perHour) return;
+  if ((await countUse(ctx, HOUR, ...subject)) <= perHour) return;
   refuse('rate_limited', { perHour, minutes: Math.ceil((HOUR - (ctx.now().getTime() % HOUR)) / MINUTE) });
 }

@@ -40,7 +40,7 @@ async function stillUnread(
 
 /** Clients write messages themselves, so the rate limit acts afterwards, through the rules. */
 async function muteIfFlooding(ctx: Context, { senderId, sentAt }: Message): Promise<void> {
-  if ((await countUse(ctx, 'messages', senderId)) < limits.messagesPerHour) return;
+  if ((await countUse(ctx, HOUR, 'messages', senderId)) < limits.messagesPerHour) return;
   await ctx.store.access.doc(senderId).update({ mutedUntil: Date.parse(sentAt) + HOUR });
 }
 

@@ -1,13 +1,13 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { Stack, usePathname } from 'expo-router';
+import { usePathname } from 'expo-router';
 import { Drawer, useDrawerStatus } from 'expo-router/drawer';
-import { Fragment } from 'react';
+
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWide } from '@/hooks/useWide';
-import { useGeneration } from '@/stores/session';
+
 import { corners, sizes, space, useColors } from '@/theme';
 import { goToTop } from '@/utils/navigation';
 import { Column, Line } from '../Flex';
@@ -92,16 +92,6 @@ export function DrawerShell(props: DrawerShellProps) {
           { backgroundColor: colors.card, borderRightColor: colors.hairline },
         ],
       }}
-    />
-  );
-}
-
-export function ScreenStack() {
-  const generation = useGeneration();
-  return (
-    <Stack
-      screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <Fragment key={generation}>{children}</Fragment>}
     />
   );
 }

@@ -31,7 +31,7 @@ const HAIRLINE = { weight: 0.5, color: '#D0D4DA' };
 const STRONG_RULE = { weight: 1, color: INK };
 
 const styles = {
-  heading: { size: 24, color: INK, bold: true },
+  title: { size: 20, color: INK, bold: true },
   number: { size: 11, color: GREY },
   strong: { size: 12, color: INK, bold: true },
   name: { size: 10, color: INK, bold: true },
@@ -47,10 +47,10 @@ const columnsSplitAt = (offset: number, align?: 'right'): [Column, Column] => [
   { left: MARGIN + offset, width: WIDTH - offset, align },
 ];
 
-function writeHeader(page: Typesetter, { heading, number, issuer }: InvoiceSheet): void {
+function writeHeader(page: Typesetter, { title, number, issuer }: InvoiceSheet): void {
   const [left, right] = columnsSplitAt(WIDTH * 0.6, 'right');
   page.row(
-    { text: heading, style: styles.heading, column: left },
+    { text: title, style: styles.title, column: left },
     { text: number, style: styles.number, column: right },
   );
   page.space(2 * ROW_PADDING);
@@ -74,7 +74,7 @@ function writeDetails(page: Typesetter, { billedTo, facts }: InvoiceSheet): void
   }
 }
 
-function writeCharges(page: Typesetter, { title, lines, total }: InvoiceSheet): void {
+function writeCharges(page: Typesetter, { heading, lines, total }: InvoiceSheet): void {
   const [labels, amounts] = columnsSplitAt(WIDTH - 150, 'right');
   const charge = ({ label, amount }: InvoiceSheet['total'], style: TextStyle, ruleAbove: typeof HAIRLINE) => {
     page.space(ROW_PADDING);
@@ -82,7 +82,7 @@ function writeCharges(page: Typesetter, { title, lines, total }: InvoiceSheet): 
     page.space(ROW_PADDING);
     page.row({ text: label, style, column: labels }, { text: amount, style, column: amounts });
   };
-  page.row({ text: title, style: styles.strong, column: fullWidth });
+  page.row({ text: heading, style: styles.strong, column: fullWidth });
   lines.forEach((line, index) => charge(line, styles.body, index === 0 ? STRONG_RULE : HAIRLINE));
   charge(total, styles.strong, STRONG_RULE);
 }
