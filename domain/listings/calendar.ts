@@ -22,7 +22,7 @@ export interface CalendarFeed {
 export const takenNights = (blocks: readonly CalendarBlock[], from: StayDate): DateRange[] =>
   mergeRanges(blocks).filter((range) => range.endDate > from);
 
-export const isOwnBlock = (block: CalendarBlock): boolean => !block.bookingId && !block.sourceId;
+const isOwnBlock = (block: CalendarBlock): boolean => !block.bookingId && !block.sourceId;
 
 /** Blocks or frees nights by the host's hand, leaving bookings and imports as they are. */
 export function setOwnNights(

@@ -16,7 +16,7 @@ const answer = z.object({
 });
 const device = z.object({ token: z.string().min(1).max(4_096) });
 
-export const payoutDetails = z.object({
+const payoutDetails = z.object({
   holder: requiredText(limits.shortText),
   account: requiredText(limits.name),
   currency,

@@ -62,7 +62,7 @@ export interface BookingView {
   now: Instant;
 }
 
-export const review = z.object({
+const review = z.object({
   rating: whole(1, 5),
   text: text(limits.review).default(''),
   authorName: text(limits.name).default(''),

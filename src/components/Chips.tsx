@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { corners, sizes, space, useColors } from '@/theme';
+import { onSpaceBar } from '@/utils/keyboard';
 import { Line } from './Flex';
 import { Icon, type IconName } from './Icon';
 import { Label } from './Type';
@@ -23,6 +24,7 @@ export function Chip({ label, onPress, icon, selected = false, role = 'button', 
     : { backgroundColor: colors.card, borderColor: colors.outlineVariant };
   return (
     <TouchableRipple
+      {...(role !== 'button' && onSpaceBar(onPress))}
       role={role}
       aria-label={label}
       aria-checked={role === 'button' ? undefined : selected}

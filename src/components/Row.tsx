@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { corners, sizes, space, useColors } from '@/theme';
+import { onSpaceBar } from '@/utils/keyboard';
 import { IconAction } from './Action';
 import { Column, Line } from './Flex';
 import { Icon, type IconName } from './Icon';
@@ -64,6 +65,7 @@ export function Toggle({
   );
   return (
     <TouchableRipple
+      {...onSpaceBar(() => onChange(!value))}
       role="switch"
       aria-checked={value}
       disabled={disabled}

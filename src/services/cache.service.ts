@@ -41,10 +41,18 @@ export const queryClient = new QueryClient({
 
 for (const name of Object.keys(keptOffline)) queryClient.setQueryDefaults([name], { gcTime: Infinity });
 
+queryClient.setQueryDefaults(['searchStays'], { gcTime: Infinity, refetchOnWindowFocus: false });
+
 const firstPageOnly = (data: object) => {
   const { pages, pageParams } = data as Partial<InfiniteData<unknown>>;
   return pages ? { pages: pages.slice(0, 1), pageParams: pageParams?.slice(0, 1) } : data;
 };
+
+// A list is refreshed page by page, so one that has left the screen keeps only its first.
+queryClient.getQueryCache().subscribe(({ type, query }) => {
+  if (type === 'observerRemoved' && !query.getObserversCount() && query.state.data?.pages?.length > 1)
+    query.setState({ data: firstPageOnly(query.state.data) });
+});
 
 /** Drops the oldest answers from memory, and gives the rest as they are to be stored. */
 function trimmed(): DehydratedState {

@@ -1,7 +1,6 @@
 import {
   button,
   checkoutPath,
-  choose,
   dayButton,
   expect,
   field,
@@ -90,7 +89,7 @@ test('check 8: redemption is capped', async ({ open, world, cast: { guest, listi
   await guest.givePoints(50_000);
   const page = await open(guest);
   await page.goto(checkoutPath(listingId, world.dates(30, 2)));
-  await choose(page, 'switch', 'Use my points');
+  await page.getByRole('switch', { name: 'Use my points' }).press('Space');
   await expect(amountLine(page, 'Points discount')).toContainText('-€100.00');
   await fillCard(page);
   await tap(page, 'Pay €144');

@@ -17,7 +17,7 @@ export async function everyDocument(parent) {
   return Object.assign({}, ...found);
 }
 
-async function useEverything(scene, agent, member, bookingId) {
+async function tryEverything(scene, agent, member, bookingId) {
   const { ctx, listingId } = scene;
   const { uid, name, call } = member;
   await call('confirmPhoneCode', await scene.receiveCode(() => call('sendPhoneCode', member)));
@@ -57,7 +57,7 @@ export async function playStay() {
     bookingId,
     billing: { name: 'Gwenda Legalname', company: '', taxId: '' },
   });
-  for (const member of [guest, host]) await useEverything(scene, agent, member, bookingId);
+  for (const member of [guest, host]) await tryEverything(scene, agent, member, bookingId);
   await refund(agent, booking, 10_00, { reason: 'Gwenda and Hollis agreed' });
 
   async function finish() {

@@ -7,7 +7,6 @@ import { pick } from '@domain/pick';
 import { personOf, usersById } from '../accounts/accounts';
 import { roleIn } from '../bookings/views';
 import type { Handler } from '../core/callers';
-import type { Context } from '../core/context';
 import { derivedId } from '../core/ids';
 import { pageOf } from '../core/paging';
 import { need, read } from '../core/store';

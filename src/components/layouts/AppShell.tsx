@@ -3,6 +3,7 @@ import { unreadCount } from '@domain/messages/thread';
 import { sumOf } from '@domain/money/amounts';
 import { useInSight } from '@/hooks/useInSight';
 import { useLiveAccount } from '@/hooks/useLiveAccount';
+import { useTripsReadAhead } from '@/hooks/useTripsReadAhead';
 import { useMemberScreens } from '@/screens/membersOnly';
 import { usePreferences } from '@/stores/preferences';
 import { useActivity, useSession } from '@/stores/session';
@@ -20,6 +21,7 @@ function Navigation() {
   const mode = usePreferences((preferences) => preferences.mode);
   const threads = useActivity(({ unreadThreads }) => unreadThreads).filter(useInSight());
   useLiveAccount();
+  useTripsReadAhead();
   useMemberScreens();
 
   const byMode: Record<typeof mode, DrawerEntry[]> = {

@@ -74,6 +74,8 @@ export const firebase = {
   getFunctions: () => ({}),
   httpsCallable: () => answer,
 
+  async disableNetwork() {},
+  async enableNetwork() {},
   setLogLevel: nothing,
   initializeFirestore: nothing,
   doc: pathOf,

@@ -24,7 +24,7 @@ import { type Style } from '../styles';
 import { potted } from './decor';
 import { padded } from './seating';
 
-export const frontDoor = (colour: string): Art => [
+const frontDoor = (colour: string): Art => [
   arch(-52, -196, 104, 180, IVORY),
   arch(-42, -186, 84, 170, padded(colour)),
   path('M-34-146a34 33 0 0 1 68 0Z', LAMPLIGHT),

@@ -8,14 +8,13 @@ import { Screen } from '@/components/layouts/Screen';
 import { Empty, Loaded } from '@/components/Loaded';
 import { Row } from '@/components/Row';
 import { PriceBreakdown } from '@/components/stay/Price';
-import { usePages } from '@/hooks/useOperation';
+
 import { useBooking } from './useBooking';
 
 export function ConfirmationScreen() {
   const { t } = useTranslation();
   const { answer, hidden } = useBooking();
-  // Read for the offline copy, so that the new trip can be found with no signal.
-  usePages('listTrips', { group: 'upcoming' });
+
   const detail = `/trips/${answer.data?.booking.id}`;
   return (
     <Screen

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TripGroup } from '@domain/bookings/lifecycle';
 import { Action } from '@/components/Action';
@@ -11,23 +11,14 @@ import { Screen } from '@/components/layouts/Screen';
 import { Empty } from '@/components/Loaded';
 import { byId, PagedList } from '@/components/Paged';
 import { useInSight } from '@/hooks/useInSight';
-import { readOf, usePages } from '@/hooks/useOperation';
-import { queryClient } from '@/services/cache.service';
+import { usePages } from '@/hooks/useOperation';
 import { goToTop } from '@/utils/navigation';
-
-const TRIPS_READ_AHEAD = 3;
 
 export function TripsScreen({ user }: MemberProps) {
   const { t } = useTranslation();
   const inSight = useInSight();
   const [group, setGroup] = useState<TripGroup>('upcoming');
   const pages = usePages('listTrips', { group });
-
-  // The address has to be on the phone when the guest lands with no signal, even if they never opened the trip.
-  useEffect(() => {
-    const soonest = group === 'upcoming' ? pages.data?.slice(0, TRIPS_READ_AHEAD) : [];
-    soonest?.forEach(({ id }) => void queryClient.prefetchQuery(readOf('getBooking', { bookingId: id })));
-  }, [group, pages.data, pages.dataUpdatedAt]);
 
   const empty = (
     <Empty icon="bag-suitcase-outline" title={t(`emptyGroups.${group}`)}>

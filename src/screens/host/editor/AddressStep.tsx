@@ -57,7 +57,7 @@ function PinSection({ draft, edit, faultIn, pin }: StepProps & { pin: Point }) {
       />
       <MapInset label={t('results.map')} focus={focus} pin={pin} area={area} onPressPoint={move} />
       <ErrorNote error={confirm.error} />
-      {area ? (
+      {area && draft.pinConfirmed ? (
         <Callout tone="good" icon="check" text={t('editor.areaShown')} />
       ) : (
         <Action
@@ -105,7 +105,7 @@ export function AddressStep(props: StepProps) {
           label={t('steps.address')}
           hint={t('editor.addressHint')}
           value={draft.address}
-          onChangeText={(address) => edit({ address })}
+          onChangeText={(address) => edit({ address, pinConfirmed: false })}
           onSubmitEditing={search}
           limit={limits.address}
           error={faultIn('address')}

@@ -7,6 +7,7 @@ import { Line } from '@/components/Flex';
 import { Screen } from '@/components/layouts/Screen';
 import { Loaded } from '@/components/Loaded';
 import { ErrorNote } from '@/components/Status';
+import { Small } from '@/components/Type';
 import { CalendarPanel } from '../calendar/CalendarScreen';
 import { AddressStep } from './AddressStep';
 import { AmenitiesStep, BookingStep, CapacityStep, KindStep } from './BasicSteps';
@@ -51,6 +52,7 @@ export function EditorScreen() {
   const footer = draft && (
     <>
       <ErrorNote error={!isSaved && saveError} />
+      {answer.data?.status !== 'draft' && <Small centred>{t('editor.publishToShow')}</Small>}
       <Line>
         {previous && (
           <IconAction
