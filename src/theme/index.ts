@@ -1,3 +1,4 @@
+import { Platform, type ViewStyle } from 'react-native';
 import { configureFonts, MD3DarkTheme, MD3LightTheme, useTheme } from 'react-native-paper';
 
 export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24 } as const;
@@ -11,6 +12,9 @@ export const sizes = {
   sheet: 520,
   wideFrom: 1000,
 } as const;
+
+/** Out of sight and out of the keyboard's reach, with its layout kept. */
+export const invisibleOnWeb = Platform.select({ web: { visibility: 'hidden' } as ViewStyle });
 
 const face = (fontFamily: string) => ({ fontFamily, fontWeight: 'normal', letterSpacing: 0 }) as const;
 const [regular, medium, bold] = [face('Roboto_400Regular'), face('Roboto_500Medium'), face('Roboto_700Bold')];

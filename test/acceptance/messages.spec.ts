@@ -43,7 +43,15 @@ test('messages sent while the app is offline all appear on return, once each and
   await expect(button(page, 'Send')).toBeDisabled();
 
   const bodies = Array.from({ length: 35 }, (_, index) => `Number ${index}`);
-  for (const body of bodies) await cast.host.say(threadId, body);
+  const thread = world.ctx.db.doc(`threads/${threadId}`);
+  for (const [index, body] of bodies.entries()) {
+    const id = `m${index}`;
+    await thread
+      .collection('messages')
+      .doc(id)
+      .set({ v: 1, id, threadId, senderId: cast.host.uid, body, sentAt: new Date() });
+    await expect.poll(async () => (await thread.get()).get('lastMessage.id'), { intervals: [30] }).toBe(id);
+  }
   await page.context().setOffline(false);
   await expect(page.getByTestId('message')).toHaveText(bodies.toReversed(), { timeout: 60_000 });
   await expect(button(page, 'Send')).toBeEnabled();

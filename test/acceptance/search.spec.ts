@@ -59,6 +59,28 @@ test('a destination card fills the search, and the map clusters, pans and opens 
   await see(page, 'The space');
 });
 
+test('a long list keeps its place, and few cards, behind an opened stay', async ({ open }) => {
+  const page = await open();
+  const cards = page.getByTestId('stay-card');
+  const cardInTheMiddle = () =>
+    page.evaluate(() =>
+      [300, 320]
+        .map((top) => document.elementFromPoint(100, top).closest('[data-testid=stay-card]')?.textContent)
+        .find(Boolean),
+    );
+  await page.goto('/search?lat=45&lng=5&km=3000');
+  await cards.first().hover();
+  const first = await cardInTheMiddle();
+  await page.mouse.wheel(0, 2_500);
+  await expect.poll(async () => ![first, undefined].includes(await cardInTheMiddle())).toBe(true);
+  const reached = await cardInTheMiddle();
+  await cards.filter({ hasText: reached }).getByRole('button').first().dispatchEvent('click');
+  await see(page, 'House rules');
+  expect(await cards.count()).toBeLessThan(12);
+  await tap(page, 'Back');
+  await expect.poll(cardInTheMiddle).toBe(reached);
+});
+
 test('the calendar does not allow a range over a taken night', async ({
   open,
   cast: { host, listingId },

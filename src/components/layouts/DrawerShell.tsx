@@ -2,6 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { usePathname } from 'expo-router';
 import { Drawer, useDrawerStatus } from 'expo-router/drawer';
 
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
@@ -28,16 +29,19 @@ interface DrawerShellProps {
   entries: DrawerEntry[];
 }
 
-function Contents({ subtitle, entries, close }: DrawerShellProps & { close(): void }) {
+interface MenuProps extends DrawerShellProps {
+  currentPath: string | undefined;
+  hidden: boolean;
+  close(): void;
+}
+
+const Menu = memo(function Menu({ subtitle, entries, currentPath, hidden, close }: MenuProps) {
   const { t } = useTranslation();
   const colors = useColors();
   const { top, bottom } = useSafeAreaInsets();
-  const pathname = usePathname();
-  const wide = useWide();
-  const hidden = useDrawerStatus() === 'closed' && !wide;
   const open = (path: string) => {
     close();
-    if (path !== pathname) goToTop(path);
+    if (path !== currentPath) goToTop(path);
   };
   return (
     <ScrollView role="navigation" aria-hidden={hidden} contentContainerStyle={{ paddingBottom: bottom }}>
@@ -48,7 +52,7 @@ function Contents({ subtitle, entries, close }: DrawerShellProps & { close(): vo
       </LinearGradient>
       <Column gap="xs" style={styles.entries}>
         {entries.map(({ path, label, icon, count = 0 }) => {
-          const current = path === pathname;
+          const current = path === currentPath;
           return (
             <TouchableRipple
               key={path}
@@ -71,6 +75,13 @@ function Contents({ subtitle, entries, close }: DrawerShellProps & { close(): vo
       </Column>
     </ScrollView>
   );
+});
+
+/** Every navigation runs this, so it passes on only what changes the menu. */
+function Contents({ close, ...props }: DrawerShellProps & { close(): void }) {
+  const [pathname, wide, status] = [usePathname(), useWide(), useDrawerStatus()];
+  const currentPath = props.entries.find(({ path }) => path === pathname)?.path;
+  return <Menu {...props} close={close} currentPath={currentPath} hidden={status === 'closed' && !wide} />;
 }
 
 export function DrawerShell(props: DrawerShellProps) {

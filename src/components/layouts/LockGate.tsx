@@ -14,6 +14,7 @@ import {
 } from 'react-native';
 import { useLocked, usePresence } from '@/stores/lock';
 import { useActivity } from '@/stores/session';
+import { invisibleOnWeb } from '@/theme';
 import { Cover } from './Cover';
 import { Unlock } from './Unlock';
 
@@ -74,6 +75,7 @@ const styles = StyleSheet.create({
   // iOS destroys the native views under `display: none`, and with them the stack, scroll positions and the map.
   hidden: Platform.select<ViewStyle>({
     ios: { opacity: 0, pointerEvents: 'none' },
-    default: { display: 'none' },
+    android: { display: 'none' },
+    default: invisibleOnWeb ?? {},
   }),
 });

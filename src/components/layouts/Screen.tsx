@@ -1,12 +1,12 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useNavigation } from 'expo-router';
+import { useIsFocused, useNavigation } from 'expo-router';
 import { DrawerActions } from 'expo-router/react-navigation';
-import { createContext, use, type ReactNode } from 'react';
+import { createContext, memo, use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWide } from '@/hooks/useWide';
-import { sizes, space, useColors } from '@/theme';
+import { invisibleOnWeb, sizes, space, useColors } from '@/theme';
 import { goBack } from '@/utils/navigation';
 import { IconAction } from '../Action';
 import { Column, Line } from '../Flex';
@@ -35,7 +35,7 @@ interface ScreenProps {
   children: ReactNode;
 }
 
-function Header({
+const Header = memo(function Header({
   title,
   subtitle,
   parent,
@@ -74,7 +74,7 @@ function Header({
       </Line>
     </LinearGradient>
   );
-}
+});
 
 export function Screen({
   toolbar,
@@ -88,11 +88,16 @@ export function Screen({
 }: ScreenProps) {
   const colors = useColors();
   const { bottom, left, right } = useSafeAreaInsets();
+  const focused = useIsFocused();
   const page = [styles.page, { maxWidth }];
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      style={[styles.fill, { backgroundColor: colors.background, paddingLeft: left, paddingRight: right }]}
+      style={[
+        styles.fill,
+        !focused && invisibleOnWeb,
+        { backgroundColor: colors.background, paddingLeft: left, paddingRight: right },
+      ]}
     >
       <Header {...header} />
       <OfflineBanner savedAt={savedAt} />

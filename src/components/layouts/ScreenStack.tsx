@@ -11,24 +11,35 @@ function UntilSignOut({ children }: { children: ReactNode }) {
   return born === generation && children;
 }
 
+// On the web a covered card loses its layout, and a list whose rows measure nothing mounts them all. A screen under
+// a transparent one keeps its layout, and `Screen` hides it.
+const presentation = Platform.OS === 'web' ? 'transparentModal' : 'card';
+
 function backToStart(): boolean {
   if (router.canGoBack()) return false;
   router.replace('/');
   return true;
 }
 
-export function ScreenStack() {
-  // A drawer entry replaces the stack, yet Android's Back should lead to the first screen before it leaves the app.
+/** A drawer entry replaces the stack, yet Back should lead to the first screen before it leaves the app. */
+function AndroidBack() {
   const [pathname, locked] = [usePathname(), useLocked()];
-  const leadsBack = Platform.OS === 'android' && pathname !== '/' && !locked;
+  const leadsBack = pathname !== '/' && !locked;
   useEffect(
     () => (leadsBack ? BackHandler.addEventListener('hardwareBackPress', backToStart).remove : undefined),
     [leadsBack],
   );
+  return null;
+}
+
+const options = { headerShown: false, presentation } as const;
+const layout = ({ children }: { children: ReactNode }) => <UntilSignOut>{children}</UntilSignOut>;
+
+export function ScreenStack() {
   return (
-    <Stack
-      screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <UntilSignOut>{children}</UntilSignOut>}
-    />
+    <>
+      {Platform.OS === 'android' && <AndroidBack />}
+      <Stack screenOptions={options} screenLayout={layout} />
+    </>
   );
 }

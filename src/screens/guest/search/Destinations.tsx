@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Destination } from '@domain/search/search';
 import { Card } from '@/components/Card';
@@ -8,7 +9,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { usePageWidth } from '@/hooks/useWide';
 import { sizes, space } from '@/theme';
 
-export function Destinations({
+function Grid({
   destinations,
   onChoose,
 }: {
@@ -33,6 +34,9 @@ export function Destinations({
     </Line>
   );
 }
+
+/** Spared from being drawn again at each letter typed above it. */
+export const Destinations = memo(Grid);
 
 const styles = StyleSheet.create({
   grid: { alignItems: 'stretch', margin: -space.m / 2 },

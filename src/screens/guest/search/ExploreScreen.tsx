@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { refuse } from '@domain/errors';
 import type { Place } from '@domain/search/places';
+import type { Destination } from '@domain/search/search';
 import { Action } from '@/components/Action';
 import { Hero } from '@/components/Card';
 import { Chip } from '@/components/Chips';
@@ -67,10 +68,17 @@ export function ExploreScreen() {
   const [trip, setTrip] = useState<Params>({});
   const [cardsTapped, setCardsTapped] = useState(0);
 
-  const choose = (chosen: Omit<Place, 'region'>) => {
+  const choose = useCallback((chosen: Omit<Place, 'region'>) => {
     setPlace(chosen);
     setText(chosen.name);
-  };
+  }, []);
+  const chooseCard = useCallback(
+    (destination: Destination) => {
+      choose({ ...destination, kind: 'destination' });
+      setCardsTapped((count) => count + 1);
+    },
+    [choose],
+  );
   const search = useTask(
     async () => place ?? (await call('findPlaces', { text })).places[0] ?? refuse('place_unknown'),
     (found) => {
@@ -113,13 +121,7 @@ export function ExploreScreen() {
         {(answer) => (
           <>
             {answer.destinations.length > 0 && <Title>{t('explore.popular')}</Title>}
-            <Destinations
-              destinations={answer.destinations}
-              onChoose={(destination) => {
-                choose({ ...destination, kind: 'destination' });
-                setCardsTapped(cardsTapped + 1);
-              }}
-            />
+            <Destinations destinations={answer.destinations} onChoose={chooseCard} />
           </>
         )}
       </Loaded>

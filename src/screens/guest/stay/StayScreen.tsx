@@ -6,9 +6,11 @@ import { Action } from '@/components/Action';
 import { Screen } from '@/components/layouts/Screen';
 import { isGone, Loaded } from '@/components/Loaded';
 import type { Reported } from '@/components/ReportSheet';
+import { Skeleton } from '@/components/Skeleton';
 import { Heart } from '@/components/stay/Heart';
 import { useTappedCard } from '@/components/stay/StayCardView';
 import { StayHeading, StayOverview, StaySurroundings } from '@/components/stay/StayDetails';
+import { useAfterFirstPaint } from '@/hooks/useAfterFirstPaint';
 import { useRead } from '@/hooks/useOperation';
 import { memberPart } from '@/screens/membersOnly';
 import { ifSignedIn } from '@/utils/navigation';
@@ -23,9 +25,10 @@ export function StayScreen() {
   const { t } = useTranslation();
   const params = useLocalSearchParams<{ id: string }>();
   const trip = { dates: datesIn(params), guests: guestsIn(params) };
-  const answer = useRead('getStay', { listingId: params.id });
-  // The long page is drawn a moment after its top, so that a tap is answered at once.
-  const view = useDeferredValue(answer.data ?? null, null) ?? undefined;
+  // The first frame holds only what the card held, so that a tap is answered at once.
+  const painted = useAfterFirstPaint();
+  const answer = useRead('getStay', { listingId: params.id }, { enabled: painted });
+  const view = useDeferredValue(painted ? answer.data : undefined);
   const tapped = useTappedCard(({ card }) => (card?.id === params.id ? card : null));
   const card = isGone(answer.error) ? null : answer.data ? cardOf(answer.data.listing) : tapped;
   const [reported, setReported] = useState<Reported | null>(null);
@@ -37,11 +40,11 @@ export function StayScreen() {
       title={card?.city ?? t('appName')}
       parent="/"
       savedAt={answer.dataUpdatedAt}
-      actions={card && <Heart listingId={card.id} />}
-      footer={card && <BookingBar card={card} view={answer.data} {...trip} />}
+      actions={painted && card && <Heart listingId={card.id} />}
+      footer={painted && card && <BookingBar card={card} view={answer.data} {...trip} />}
     >
       {card && <StayHeading card={card} photos={view?.listing.photos} />}
-      <Loaded answer={answer}>
+      <Loaded answer={answer} skeleton={painted && <Skeleton />}>
         {() =>
           view && (
             <>
