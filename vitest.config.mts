@@ -6,6 +6,8 @@ const folder = (path: string) => fileURLToPath(new URL(path, import.meta.url));
 export default defineConfig({
   resolve: { alias: { '@domain': folder('domain'), '@server': folder('functions/src'), '@': folder('src') } },
   test: {
+    // The server tests mostly wait for the emulator, so three workers pay even on two cores.
+    maxWorkers: 3,
     silent: 'passed-only',
     slowTestThreshold: 30_000,
     testTimeout: 120_000,

@@ -30,7 +30,7 @@ const typeOf = (variant: Variant, preset: TypeProps = {}) =>
       <Text
         {...props}
         variant={variant}
-        style={[{ color, flexShrink: firm ? 0 : 1 }, centred && styles.centred, style]}
+        style={[{ color, flexShrink: firm ? 0 : 1, minWidth: 0 }, centred && styles.centred, style]}
       >
         {children}
       </Text>
