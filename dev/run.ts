@@ -22,6 +22,14 @@ function lanAddress(): string {
   return found.address;
 }
 
+/** Asks for the page's script, so that the first visit does not sit blank while Metro builds it. */
+async function bundled(port: number): Promise<void> {
+  const origin = `http://localhost:${port}`;
+  const page = await pRetry(() => fetch(origin), { retries: 240, factor: 1, minTimeout: 500 });
+  const script = /<script src="([^"]+)"/.exec(await page.text())?.[1] ?? '';
+  await (await fetch(origin + script)).arrayBuffer();
+}
+
 runCommand(async (onExit) => {
   const { lan } = parseArgs({ options: { lan: { type: 'boolean' } } }).values;
   const host = lan ? lanAddress() : 'localhost';
@@ -39,8 +47,10 @@ runCommand(async (onExit) => {
   );
   await seedWorld(await connect(), console.log);
 
-  console.log('Starting the app and the console');
+  console.log('Bundling the app and the console, which takes a minute or two the first time');
   process.env.REACT_NATIVE_PACKAGER_HOSTNAME = host;
+  // Metro cannot serve a lazy bundle from above its root, which is where all the product's code is.
+  process.env.EXPO_NO_METRO_LAZY = '1';
   const servers = (['app', 'console'] as const).map((name) => {
     const server = expo(['start', '--port', String(ports[name]), ...(lan ? [] : ['--localhost'])], {
       cwd: `dev/${name}`,
@@ -52,10 +62,7 @@ runCommand(async (onExit) => {
     return server;
   });
   const ended = Promise.race([emulators.ended, ...servers]);
-  const answering = [ports.app, ports.console].map((port) =>
-    pRetry(() => fetch(`http://localhost:${port}`), { retries: 240, factor: 1, minTimeout: 500 }),
-  );
-  await Promise.race([ended, Promise.all(answering)]);
+  await Promise.race([ended, bundled(ports.app).then(() => bundled(ports.console))]);
 
   setInterval(
     () =>

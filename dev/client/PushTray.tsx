@@ -33,7 +33,7 @@ const styles = StyleSheet.create({
   push: {
     position: 'absolute',
     top: 64,
-    alignSelf: 'center',
+    right: 16,
     width: 300,
     padding: 12,
     borderRadius: 16,
