@@ -45,6 +45,7 @@ runCommand(async (onExit) => {
     },
     onExit,
   );
+  onExit(() => console.log('\nSaving the data and stopping'));
   await seedWorld(await connect(), console.log);
 
   console.log('Bundling the app and the console, which takes a minute or two the first time');
