@@ -142,3 +142,50 @@ test('a request reaches the open dashboard, and the answer reaches the guest’s
   await see(guestPage, 'Hidden Lane 7');
   await expect(button(hostPage, /Gus.*Confirmed/)).toBeVisible();
 });
+
+test('a host cancels with a reason, and the guest is shown other stays and saves one', async ({
+  open,
+  world,
+  cast: { host, guest, listingId },
+}) => {
+  const { id } = await guest.book(listingId, world.dates(30));
+  const [hostPage, guestPage] = [await open(host), await open(guest)];
+  await Promise.all([hostPage.goto(`/trips/${id}`), guestPage.goto(`/trips/${id}`)]);
+  await tap(hostPage, 'Cancel the stay');
+  await field(hostPage, 'Your reason').fill('A pipe has burst');
+  await tap(hostPage, 'Yes, cancel it');
+
+  await see(guestPage, 'Cancelled by the host: A pipe has burst');
+  await tap(guestPage, 'See other stays for these dates');
+  await guestPage.getByRole('button', { name: 'Save this stay' }).first().click();
+  await expect(button(guestPage, 'Remove from saved')).toBeVisible();
+  await guestPage.goto('/saved');
+  await tap(guestPage, 'Remove from saved');
+  await see(guestPage, 'Nothing saved yet');
+});
+
+test('a listing is paused, duplicated and removed, and its earnings export', async ({
+  open,
+  world,
+  cast: { host, guest, listingId },
+}) => {
+  const { checkOut } = await guest.book(listingId, world.dates(2));
+  const page = await open(host);
+  await page.goto('/host/listings');
+  await tap(page, /Lilac.*Live/);
+  await tap(page, 'Pause');
+  await tap(page, /Lilac.*Paused/);
+  await tap(page, 'Duplicate');
+  await see(page, 'Draft saved');
+  await tap(page, 'Back');
+  await tap(page, /Lilac.*Draft/);
+  await tap(page, 'Remove');
+  await see(page, 'Remove this listing?');
+  await tap(page, 'Remove');
+  await expect(button(page, /Lilac.*Draft/)).toHaveCount(0);
+
+  await page.goto('/host/earnings');
+  if (Number(checkOut.slice(0, 4)) > new Date().getFullYear()) await tap(page, 'Next year');
+  const { bytes } = await download(page, () => tap(page, 'Export as CSV'));
+  expect(String(bytes)).toContain(`${checkOut},EUR,320,0,0`);
+});
