@@ -16,17 +16,22 @@ runCommand(async (onExit) => {
   const [only, ...args] = process.argv.slice(2);
   if (only && !suites[only])
     throw new SetupProblem(`Usage: npm test -- [${Object.keys(suites).join(' | ')}] [ARGS]`);
-  const chosen = only ? [only] : Object.keys(suites);
-  if (chosen.includes('browser')) chromiumPath();
+  if (!only || only === 'browser') chromiumPath();
 
   const failed = [];
-  for (const name of chosen) {
-    if (name === 'browser') await startBuiltStack(portOffsets.test, onExit);
-    if (only === 'server') await startEmulators({ offset: portOffsets.test }, onExit);
+  async function run(name) {
+    if (only && only !== name) return;
     const [program, ...own] = suites[name];
-    const run = execa(program, [...own, ...args], { preferLocal: true, stdio: 'inherit', reject: false });
-    onExit(() => run.kill());
-    if ((await run).failed) failed.push(name);
+    const running = execa(program, [...own, ...args], { preferLocal: true, stdio: 'inherit', reject: false });
+    onExit(() => running.kill());
+    if ((await running).failed) failed.push(name);
   }
+
+  await run('unit');
+  await run('components');
+  if (only === 'server') await startEmulators({ offset: portOffsets.test }, onExit).then(() => run('server'));
+  // The server's tests mostly wait, so they run while the app is being built.
+  if (!only || only === 'browser') await startBuiltStack(portOffsets.test, onExit, () => run('server'));
+  await run('browser');
   if (failed.length) throw new SetupProblem(`Tests failed in: ${failed.join(', ')}`);
 });

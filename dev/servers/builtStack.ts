@@ -21,9 +21,13 @@ async function serveBuilds(offset: number, onExit: OnExit): Promise<void> {
 }
 
 /** Fresh, seeded emulators with release builds of the app and the console, which are far quicker than the dev server's. */
-export async function startBuiltStack(offset: number, onExit: OnExit): Promise<void> {
+export async function startBuiltStack(
+  offset: number,
+  onExit: OnExit,
+  meanwhile?: () => Promise<void>,
+): Promise<void> {
   console.log('Starting the emulators');
   await startEmulators({ offset, functionsEntry: 'dev/functions/index.ts' }, onExit);
   console.log('Building the app and the console');
-  await Promise.all([seedWorld(await connect(), console.log), serveBuilds(offset, onExit)]);
+  await Promise.all([seedWorld(await connect(), console.log).then(meanwhile), serveBuilds(offset, onExit)]);
 }

@@ -155,7 +155,7 @@ describe('with a PIN', () => {
   test('a crash screen that was left open is no way round it', async () => {
     server.answers.getBooking = { booking: {} };
     const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
-    await tapPush('/trips/trip1');
+    await tapPush('/trips/damaged');
     logged.mockRestore();
     await leaveAndReturn();
     await tap(t('deadEnd.home'));
