@@ -39,13 +39,13 @@ async function faultsOn(page) {
 }
 
 /** Each screen is `route: [page, path, words to wait for, ...buttons that open a sheet]`, and every route must have one. */
-async function audit(folder, screens, origin = '') {
+async function audit(folder, screens) {
   const routes = readdirSync(folder, { recursive: true })
     .filter((file) => /(?<!_layout)\.tsx$/.test(file))
     .map((file) => file.slice(0, -4));
   expect(Object.keys(screens)).toEqual(expect.arrayContaining(routes));
   for (const [name, [page, path, words, ...sheets]] of Object.entries(screens)) {
-    await page.goto(origin + path);
+    await page.goto(path);
     await see(page, words);
     expect.soft(await faultsOn(page), name).toEqual([]);
     for (const sheet of sheets) {
@@ -119,23 +119,19 @@ test('no screen of the console breaks WCAG 2.2 AA, in either theme', async ({ op
   const { id, uid, call } = await seededTrip(world);
   await call('report', { subject: 'booking', subjectId: id, reason: 'other', details: 'The lamp flickers.' });
   const { threadId } = await call('askSupport', { reason: 'question' });
-  const desk = await open(logins.staff, { start: consoleUrl, viewport: { width: 1280, height: 800 } });
-  await audit(
-    'console/app/(main)',
-    {
-      index: [desk, '/', 'Robin'],
-      'tickets/[id]': [desk, `/tickets/${threadId}`, 'company’s name', 'Add a note'],
-      'threads/[id]': [desk, `/threads/${id}?guest=${uid}`, 'porch light'],
-      'look-up': [desk, '/look-up', 'Find a booking'],
-      'accounts/[id]': [desk, `/accounts/${uid}`, 'Robin'],
-      'bookings/[id]': [desk, `/bookings/${id}`, 'Timeline', 'Refund'],
-      reports: [desk, '/reports', 'The lamp flickers.'],
-      payouts: [desk, '/payouts', 'Host’s share'],
-      books: [desk, '/books', 'Donations'],
-      catalogue: [desk, '/catalogue', 'Marigold Books', 'New offer'],
-      audit: [desk, '/audit', 'inspectBooking'],
-      '[...unknown]': [desk, '/no/such/page', 'There’s nothing at this link'],
-    },
-    consoleUrl,
-  );
+  const desk = await open(logins.staff, { origin: consoleUrl, viewport: { width: 1280, height: 800 } });
+  await audit('console/app/(main)', {
+    index: [desk, '/', 'Robin'],
+    'tickets/[id]': [desk, `/tickets/${threadId}`, 'company’s name', 'Add a note'],
+    'threads/[id]': [desk, `/threads/${id}?guest=${uid}`, 'porch light'],
+    'look-up': [desk, '/look-up', 'Find a booking'],
+    'accounts/[id]': [desk, `/accounts/${uid}`, 'Robin'],
+    'bookings/[id]': [desk, `/bookings/${id}`, 'Timeline', 'Refund'],
+    reports: [desk, '/reports', 'The lamp flickers.'],
+    payouts: [desk, '/payouts', 'Host’s share'],
+    books: [desk, '/books', 'Donations'],
+    catalogue: [desk, '/catalogue', 'Marigold Books', 'New offer'],
+    audit: [desk, '/audit', 'inspectBooking'],
+    '[...unknown]': [desk, '/no/such/page', 'There’s nothing at this link'],
+  });
 });

@@ -39,7 +39,8 @@ test('a lent phone keeps no cache, draft or push of the first person, even when 
 }) => {
   const booking = await guest.book(listingId, world.dates(30));
   const draftId = await guest.draft();
-  const page = await open(guest);
+  const page = await open();
+  await signIn(page, world, guest);
   const devices = async () => (await world.ctx.store.devices.where('userId', '==', guest.uid).get()).size;
   await expect.poll(devices).toBe(1);
   await page.goto('/search?lat=38.72&lng=-9.14&km=20&place=Secretville');
@@ -141,6 +142,8 @@ test('the profile changes name, language and phone, exports its data, and signs 
   cast: { guest },
 }) => {
   const [page, otherPhone] = [await open(guest), await open(guest)];
+  await otherPhone.goto('/profile');
+  await see(otherPhone, 'Gus');
   await page.goto('/profile');
   await tap(page, 'Edit profile');
   await field(page, 'Chosen name').fill('Gwen');

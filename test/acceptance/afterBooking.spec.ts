@@ -14,6 +14,7 @@ async function completedStay(world, { guest, listingId }) {
 test('check 7: points are tripled', async ({ open, world, cast }) => {
   await completedStay(world, cast);
   const page = await open(cast.guest);
+  await page.goto('/');
   await tap(page, 'Menu');
   await tap(page, 'Rewards');
   await see(page, '+900');

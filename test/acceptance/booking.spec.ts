@@ -155,6 +155,7 @@ test('a booking can be made by keyboard alone', async ({ open, cast: { host, gue
   const press = (target) => tabTo(target).then(() => page.keyboard.press('Enter'));
   const type = (label, typed) => tabTo(field(page, label)).then(() => page.keyboard.type(typed));
 
+  await page.goto('/');
   await type('Where to?', 'Bergen, Norway');
   await press(button(page, 'Any dates'));
   for (const name of ['Next month', /day,? 10 /, /day,? 13 /, 'Done', 'Search', /Harbour attic/, 'Book now'])

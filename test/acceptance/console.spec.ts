@@ -1,6 +1,6 @@
 import { choose, consoleUrl, download, expect, field, see, seeNo, tap, test } from './fixtures';
 
-const atDesk = { start: consoleUrl, viewport: { width: 1280, height: 800 } };
+const atDesk = { origin: consoleUrl, viewport: { width: 1280, height: 800 } };
 
 async function withReason(desk, action) {
   await tap(desk, action);
@@ -21,7 +21,7 @@ test('a reported listing is taken down and its host suspended', async ({
   await tap(page, 'Send report');
   await see(page, 'Our team will look into it.');
 
-  await tap(desk, 'Reports');
+  await desk.goto('/reports');
   await see(desk, 'Turned us away');
   await withReason(desk, 'Take the listing down');
   await withReason(desk, 'Close the report');
@@ -38,7 +38,7 @@ test('a reported listing is taken down and its host suspended', async ({
 
 test('staff export payouts, mark them paid, and stock a new offer', async ({ open, world }) => {
   const desk = await open(await world.staff(), atDesk);
-  await tap(desk, 'Payouts');
+  await desk.goto('/payouts');
   const { bytes } = await download(desk, () => tap(desk, 'Export'));
   expect(String(bytes)).toContain('M. Example,DE89370400440532013000,EUR');
   await choose(desk, 'radio', 'Exported');

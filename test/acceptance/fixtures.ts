@@ -1,6 +1,7 @@
 import { createRequire } from 'node:module';
 import { expect, test as base } from '@playwright/test';
 import { functionsUrlAt, portOffsets, portsAt, PROJECT_ID } from '../../dev/addresses';
+import { storageOfSession } from './session';
 
 export { expect };
 export const backstage = createRequire(__filename)('../../.cache/backstage.cjs');
@@ -34,9 +35,7 @@ export async function enterCode(page, world, email) {
 export async function signIn(page, world, { email }, start = '/sign-in') {
   await page.goto(start);
   await enterCode(page, world, email);
-  await expect(
-    page.getByRole('heading', { name: /^(Explore|Queue|This account is not staff)$/ }),
-  ).toBeVisible();
+  await expect(page.getByRole('heading', { name: /^(Explore|Queue)$/ })).toBeVisible();
 }
 
 export async function fillCard(page, number = '4242424242424242') {
@@ -81,11 +80,13 @@ export const test = base.extend({
   world: async ({ browserName: _ }, provide) => provide(await backstage.openWorld({ projectId: PROJECT_ID })),
 
   /** Opens a browser of its own for a person, or a visitor. An error in its console fails the test. */
-  async open({ browser, world }, provide) {
+  async open({ browser, baseURL, world }, provide) {
     const contexts = [];
     const errors = [];
-    await provide(async (person = null, { start = undefined, ...options } = {}) => {
-      const context = await browser.newContext(options);
+    await provide(async (person = null, { origin = baseURL, ...options } = {}) => {
+      const uid = person && (await backstage.accountIdOf(world.ctx, person.email));
+      const storageState = uid ? await storageOfSession(world, uid, origin) : undefined;
+      const context = await browser.newContext({ baseURL: origin, storageState, ...options });
       contexts.push(context);
       const page = await context.newPage();
       page.on('pageerror', (error) => errors.push(error.message));
@@ -97,7 +98,6 @@ export const test = base.extend({
           !line.text().startsWith('Failed to load resource') &&
           errors.push(line.text()),
       );
-      if (person) await signIn(page, world, person, start);
       return page;
     });
     await Promise.all(contexts.map((context) => context.close()));

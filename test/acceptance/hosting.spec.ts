@@ -14,6 +14,7 @@ async function pickFiles(page, action, files) {
 
 test('check 1: an empty account lists a stay', async ({ open, world }) => {
   const page = await open(await world.member());
+  await page.goto('/');
   await tap(page, 'Menu');
   await tap(page, 'Host your space');
   await tap(page, 'List a space');

@@ -1,4 +1,16 @@
-import { backstage, button, choose, consoleUrl, expect, field, see, seeNo, tap, test } from './fixtures';
+import {
+  backstage,
+  button,
+  choose,
+  consoleUrl,
+  expect,
+  field,
+  see,
+  seeNo,
+  signIn,
+  tap,
+  test,
+} from './fixtures';
 
 async function send(page, body) {
   await field(page, 'Message').fill(body);
@@ -96,8 +108,9 @@ test('a guest asks, an agent replies and refunds, and the guest sees the refund 
   const { id } = await guest.book(listingId, world.dates(30));
   const [page, desk] = [
     await open(guest),
-    await open(agent, { start: consoleUrl, viewport: { width: 1280, height: 800 } }),
+    await open(null, { origin: consoleUrl, viewport: { width: 1280, height: 800 } }),
   ];
+  await signIn(desk, world, agent, '/');
   await page.goto(`/trips/${id}`);
   await tap(page, 'Get help');
   await tap(page, 'I feel unsafe');

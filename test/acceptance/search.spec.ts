@@ -105,6 +105,7 @@ test('“near me” rounds the position and leaves it in no route, storage, log 
     permissions: ['geolocation'],
     geolocation: { latitude: 52.374321, longitude: 13.066789 },
   });
+  await page.goto('/');
   const [request] = await Promise.all([
     page.waitForRequest((sent) => sent.postData()?.includes('searchStays')),
     tap(page, 'Near me'),
