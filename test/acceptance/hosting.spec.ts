@@ -1,4 +1,16 @@
-import { backstage, button, choose, dayButton, expect, field, see, seeNo, tap, test } from './fixtures';
+import {
+  backstage,
+  button,
+  choose,
+  dayButton,
+  download,
+  expect,
+  field,
+  see,
+  seeNo,
+  tap,
+  test,
+} from './fixtures';
 
 const step = (page, name) => choose(page, 'tab', name);
 const jpeg = async (name = 'room.jpg') => ({
