@@ -54,3 +54,9 @@ export function subtractRange(range: DateRange, cut: DateRange): DateRange[] {
     { startDate: cut.endDate, endDate: range.endDate },
   ].filter((part) => part.startDate < part.endDate);
 }
+
+export const holdsNight = (range: DateRange, night: StayDate): boolean =>
+  range.startDate <= night && night < range.endDate;
+
+export const monthsOfYear = (year: number): string[] =>
+  Array.from({ length: 12 }, (_, index) => `${year}-${String(index + 1).padStart(2, '0')}`);

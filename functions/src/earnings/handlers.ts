@@ -1,4 +1,4 @@
-import { monthOf, nightsBetween, plusDays } from '@domain/dates';
+import { monthOf, monthsOfYear, nightsBetween, plusDays } from '@domain/dates';
 import { bookingsOf } from '../bookings/queries';
 import type { Handler } from '../core/callers';
 import { stamp } from '../core/context';
@@ -29,7 +29,7 @@ export const getHostSummary: Handler<'getHostSummary'> = async (ctx, _, { uid })
 };
 
 export const getEarnings: Handler<'getEarnings'> = async (ctx, { year }, { uid }) => {
-  const months = Array.from({ length: 12 }, (_, index) => `${year}-${String(index + 1).padStart(2, '0')}`);
+  const months = monthsOfYear(year);
   const totals = await readAll(months.map((month) => hostMonthRef(ctx, uid, month)));
   return {
     rows: totals

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { latestCheckIn, nightsOf, objectionTo, type StayDates } from '@domain/bookings/stayRules';
-import { monthOf, plusDays, type DateRange, type StayDate, type WallClock } from '@domain/dates';
+import { holdsNight, monthOf, plusDays, type DateRange, type StayDate, type WallClock } from '@domain/dates';
 import type { StayRules } from '@domain/listings/listing';
 import { useFormat } from '@/hooks/useFormat';
 import { Action } from '../Action';
@@ -33,7 +33,7 @@ export function StayPicker({ value, onChange, rules, taken, clock }: StayPickerP
     const disabled = start && day > start ? !fits(start, day) : !fits(day, plusDays(day, rules.minNights));
     if (day === (start ?? value?.checkIn)) return { disabled, chosen: 'end', note: t('invoice.checkIn') };
     if (day === value?.checkOut) return { disabled, chosen: 'end', note: t('invoice.checkOut') };
-    const struck = disabled && taken.some((range) => range.startDate <= day && day < range.endDate);
+    const struck = disabled && taken.some((range) => holdsNight(range, day));
     const between = value && value.checkIn < day && day < value.checkOut;
     return {
       disabled,

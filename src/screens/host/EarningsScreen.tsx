@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { monthsOfYear } from '@domain/dates';
 import { sumOf } from '@domain/money/amounts';
 import type { Currency } from '@domain/money/currencies';
 import type { EarningsRow } from '@domain/operations/hosting';
@@ -38,7 +39,7 @@ function Figures({ all, year }: { all: EarningsRow[]; year: number }) {
 
   const rows = all.filter((row) => row.currency === currency);
   const inks = { expected: colors.info, due: colors.primary, paid: colors.good };
-  const months = Array.from({ length: 12 }, (_, index) => `${year}-${String(index + 1).padStart(2, '0')}`);
+  const months = monthsOfYear(year);
   const inMonth = (month: string) => rows.filter((row) => row.month === month);
   return (
     <>

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { latestCheckIn } from '@domain/bookings/stayRules';
-import { monthOf, nightsBetween, plusDays, type DateRange, type StayDate } from '@domain/dates';
+import { holdsNight, monthOf, nightsBetween, plusDays, type DateRange, type StayDate } from '@domain/dates';
 import type { CalendarBlock } from '@domain/listings/calendar';
 import type { HostCalendar } from '@domain/operations/hosting';
 import { Action } from '@/components/Action';
@@ -21,7 +21,6 @@ const causes = ['booked', 'blocked', 'imported'] as const;
 const tones = { booked: 'good', blocked: 'bad', imported: 'info' } as const;
 const causeOf = ({ reason, sourceId }: CalendarBlock) =>
   reason === 'booking' ? 'booked' : sourceId ? 'imported' : 'blocked';
-const holds = (range: DateRange, night: StayDate) => range.startDate <= night && night < range.endDate;
 
 interface NightsProps {
   listingId: string;
@@ -51,11 +50,11 @@ export function Nights({
   }
   function lookOf(night: StayDate): DayLook {
     const cause = causes.find((name) =>
-      blocks.some((block) => causeOf(block) === name && holds(block, night)),
+      blocks.some((block) => causeOf(block) === name && holdsNight(block, night)),
     );
     return {
       disabled: night < today,
-      chosen: range && holds(range, night) ? 'end' : undefined,
+      chosen: range && holdsNight(range, night) ? 'end' : undefined,
       struck: cause && cause !== 'booked',
       tone: cause && tones[cause],
       note: cause && t(`nightCauses.${cause}`),
