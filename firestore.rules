@@ -170,6 +170,14 @@ service cloud.firestore {
             && isText(message.body, 2000) && !message.body.matches('[\\s\\pZ\\p{Cc}\\p{Cf}]*');
         }
 
+        // A block's maker meets it only where they made it, or it would show them a hidden host's other listings.
+        function isStopped(uid, here) {
+          let block = /databases/$(database)/documents/blocks/$(here.pairId);
+          let places = here.hostHidden && here.memberIds[0] == uid ? [here.listingId] : ['named', here.listingId];
+          return exists(block)
+            && (get(block).data.blockedBy != [uid] || get(block).data.get(['madeAt', uid], places).hasAny(places));
+        }
+
         function isOpenToStaff() {
           return thread(threadId).kind == 'support'
             || exists(/databases/$(database)/documents/staffThreads/$(threadId));
@@ -182,7 +190,7 @@ service cloud.firestore {
           && request.auth.uid in thread(threadId).memberIds
           && !('erased' in thread(threadId).memberIds)
           && access().mutedUntil < request.time.toMillis()
-          && !exists(/databases/$(database)/documents/blocks/$(thread(threadId).pairId));
+          && !isStopped(request.auth.uid, thread(threadId));
       }
     }
 

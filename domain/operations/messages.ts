@@ -15,7 +15,7 @@ export interface ThreadRow extends Pick<
 }
 
 export interface ThreadView extends ThreadRow {
-  /** Whose read mark to watch. Null for support, and for a host who is hidden from this guest. */
+  /** Whose read mark to watch. Null for support, a question not yet asked, and a host who is hidden. */
   otherId: string | null;
   blockedByMe: boolean;
   canWrite: boolean;

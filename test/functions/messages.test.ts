@@ -3,7 +3,7 @@ import { beforeEach, expect, test } from 'vitest';
 import { limits } from '@domain/limits';
 import { readMarkId } from '@domain/messages/thread';
 import { triggers } from '@server/background';
-import { june, openScene, refused } from './scene';
+import { june, openScene, outcomesOf, refused } from './scene';
 
 let scene, host, guest, listingId;
 beforeEach(async () => void ({ host, guest, listingId } = scene = await openScene({ instantBook: false })));
@@ -17,8 +17,11 @@ test('a host learns of a guest only once they write, and then only their name', 
   const threadId = await ask();
   expect(await inbox(host)).toEqual([]);
   await refused(host.call('getThread', { threadId }), 'not_found');
+  expect(await scene.exportOf(host)).not.toContain(threadId);
+  expect((await guest.call('getThread', { threadId })).otherId).toBeNull();
 
   await guest.say(threadId, '<b>Is there a lift?</b>');
+  expect((await scene.ctx.store.pulses.get()).docs.map(({ id }) => id)).toEqual([guest.uid]);
   expect(await ask()).toBe(threadId);
   expect(await inbox(host)).toMatchObject([
     { other: { name: 'Gwenda', pronouns: '' }, unread: 1, lastMessage: { body: '<b>Is there a lift?</b>' } },
@@ -73,12 +76,45 @@ test('a blocked person can neither write nor book, is not told why, and cannot l
   expect(await host.call('getThread', { threadId })).toMatchObject({ canWrite: false, blockedByMe: true });
   await refused(ask(), 'cannot_message');
   await refused(guest.book(await host.publish(), june(12, 15)), 'listing_unavailable');
-  expect(JSON.parse((await scene.download((await guest.call('exportMyData')).url)).text)).not.toHaveProperty(
-    'blocks',
-  );
+  expect(JSON.parse(await scene.exportOf(guest))).not.toHaveProperty('blocks');
 
   await host.call('setBlocked', { threadId, blocked: false });
   expect((await scene.book()).status).toBe('requested');
+});
+
+test("blocking shows a guest neither a hidden host's id nor which other listings are theirs", async () => {
+  const inMarrakesh = { pin: { lat: 31.63, lng: -7.99 }, city: 'Marrakesh', countryCode: 'MA' };
+  const listingIds = [listingId, await host.publish(inMarrakesh), await host.publish(inMarrakesh)];
+  const threads = await Promise.all(listingIds.map((id) => guest.call('askHost', { listingId: id })));
+  const probe = async (id, index) => {
+    const { blockedByMe, canWrite } = await guest.call('getThread', threads[index]);
+    const tries = [
+      guest.call('askHost', { listingId: id }),
+      guest.book(id, { ...june(12, 15), expectedTotal: 1 }),
+    ];
+    return [blockedByMe, canWrite, ...(await outcomesOf(tries))];
+  };
+  const open = [false, true, 'ok', 'price_changed'];
+  const shut = [true, false, 'cannot_message', 'listing_unavailable'];
+
+  for (const [thread, expected] of [
+    [threads[0], [shut, open, open]],
+    [threads[1], [open, shut, open]],
+  ]) {
+    await guest.call('setBlocked', { ...thread, blocked: true });
+    await guest.call('setBlocked', { ...threads[2], blocked: false });
+    expect(await Promise.all(listingIds.map(probe))).toEqual(expected);
+    const exported = await scene.exportOf(guest);
+    expect(exported).not.toContain(host.uid);
+    expect(JSON.parse(exported).threads.filter(({ blockedByMe }) => blockedByMe)).toMatchObject([
+      { id: thread.threadId },
+    ]);
+    await guest.call('setBlocked', { ...thread, blocked: false });
+    expect(await scene.all('blocks')).toEqual([]);
+  }
+
+  await guest.call('setBlocked', { ...threads[1], blocked: true });
+  await refused(host.book(await guest.publish(), june(12, 15)), 'listing_unavailable');
 });
 
 test('an account that floods others is muted', async () => {

@@ -6,8 +6,6 @@ import { collectionsInRules } from '../rules/clients';
 import { openScene, refused } from './scene';
 import { everyDocument, playStay } from './wholeStay';
 
-const exportOf = async (scene, member) =>
-  (await scene.download((await member.call('exportMyData')).url)).text;
 const collectionOf = (path) => path.split('/').at(-2);
 
 async function tracesOf({ ctx }, { uid, email, name, phone }, ...more) {
@@ -35,7 +33,7 @@ test("the list of personal data is complete, and an export holds all of one pers
   ];
   expect(collections.filter((name) => !(name in personalData))).toEqual([]);
 
-  const [guests, hosts] = [await exportOf(stay, guest), await exportOf(stay, host)];
+  const [guests, hosts] = [await stay.exportOf(guest), await stay.exportOf(host)];
   const withheld = (await tracesOf(stay, guest))
     .map(collectionOf)
     .filter((name) => !(name in JSON.parse(guests)));
@@ -59,6 +57,30 @@ test("the list of personal data is complete, and an export holds all of one pers
     new RegExp(`Hidden Lane|52\\.496123|From Hollis|Hollis Legalname|${host.email}`),
   );
   expect(hosts).not.toMatch(new RegExp(`Gwenda|complaint|${guest.email}`));
+});
+
+test('an export gives text as it was typed, and encloses no more photos than a reply can carry', async () => {
+  const scene = await openScene();
+  const { host, listingId } = scene;
+  const { photos, photoBytes } = scene.ctx.store;
+  const description = 'One line\u2028and another\nand a third';
+  await host.edit(listingId, { description });
+  for (const id of ['p1', 'p2', 'p3', 'p4', 'p5', 'p6', 'profile']) {
+    await photos
+      .doc(id)
+      .set({ id, ownerId: host.uid, listingId: id === 'profile' ? null : listingId, isPublic: false });
+    await photoBytes.doc(`${id}_card`).set({ bytes: Buffer.alloc(900_000) });
+  }
+
+  const exported = JSON.parse(await scene.exportOf(host));
+  expect(exported.drafts[0].draft.description).toBe(description);
+  expect(
+    exported.photos
+      .filter(({ webpBase64 }) => webpBase64)
+      .map(({ id }) => id)
+      .join(' '),
+  ).toBe('p1 p2 p3 p4 p5 profile');
+  expect(exported.photos.map(({ path }) => path)).toContain('/photos/p6/full');
 });
 
 test('a deleted guest leaves no trace, while the books, the rating and the trip of the host remain', async () => {

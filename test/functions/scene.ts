@@ -30,6 +30,14 @@ export async function openStage() {
   const world = await openWorld({ now: NOW });
   const { ctx } = world;
   const all = async (collection) => (await ctx.db.collection(collection).get()).docs.map((doc) => doc.data());
+  async function download(link) {
+    const [path, token = ''] = link.split('?token=');
+    const { body, ...reply } = await serveFile(ctx, path, token);
+    const pieces = [];
+    for await (const piece of body[Symbol.asyncIterator] ? body : [body]) pieces.push(Buffer.from(piece));
+    const bytes = Buffer.concat(pieces);
+    return { ...reply, bytes, text: bytes.toString() };
+  }
   return {
     ...world,
     all,
@@ -37,14 +45,8 @@ export async function openStage() {
     chargeOf: (booking) => ctx.ports.payments.lookUp(booking.paymentId),
     search: async (criteria = {}) =>
       (await world.visitor.call('searchStays', { ...BERLIN, ...criteria })).stays,
-    async download(link) {
-      const [path, token = ''] = link.split('?token=');
-      const { body, ...reply } = await serveFile(ctx, path, token);
-      const pieces = [];
-      for await (const piece of body[Symbol.asyncIterator] ? body : [body]) pieces.push(Buffer.from(piece));
-      const bytes = Buffer.concat(pieces);
-      return { ...reply, bytes, text: bytes.toString() };
-    },
+    download,
+    exportOf: async (member) => (await download((await member.call('exportMyData')).url)).text,
     /** Asks for a code and gives it together with its challenge, as the person who received it would. */
     async receiveCode(ask) {
       await ctx.db.recursiveDelete(ctx.db.collection('devOutbox'));

@@ -108,9 +108,7 @@ describe('an agent', () => {
     async (_, act) => {
       await scene.deliverEvents();
       const hostSees = async () => {
-        const { exportedAt, fileLinks, ...held } = JSON.parse(
-          (await scene.download((await host.call('exportMyData')).url)).text,
-        );
+        const { exportedAt, fileLinks, ...held } = JSON.parse(await scene.exportOf(host));
         return [held, (await scene.ctx.store.threads.doc(bookingId).get()).data()];
       };
       const before = await hostSees();

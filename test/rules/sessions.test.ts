@@ -75,6 +75,27 @@ test.each([
   expect([await passes(send(guest)), await passes(readThread(guest))]).toEqual([false, true]);
 });
 
+test.each([
+  // Where the guest made their block, whether this thread hides its host, and whether the guest may write in it.
+  [undefined, false, false],
+  [undefined, true, false],
+  ['named', false, false],
+  ['named', true, true],
+  ['loft', true, false],
+  ['loft', false, false],
+  ['riad', true, true],
+  ['riad', false, true],
+])(
+  'a block made at %s (host hidden: %s) stops the host, and lets its maker write: %s',
+  async (place, hostHidden, may) => {
+    await cast.seed({
+      'threads/stay': { ...thread, listingId: 'loft', hostHidden },
+      'blocks/pair': { blockedBy: ['guest'], ...(place && { madeAt: { guest: [place] } }) },
+    });
+    expect([await passes(send(cast.callers.host, 'host')), await passes(send(guest))]).toEqual([false, may]);
+  },
+);
+
 test('nobody writes into a thread of others, and a host cannot list guests who have not written', async () => {
   const { stranger, host } = cast.callers;
   expect(

@@ -2,8 +2,12 @@ import type { DocumentData, DocumentReference, DocumentSnapshot, Query } from 'f
 import { ERASED, type User } from '@domain/accounts/user';
 import type { Thread } from '@domain/messages/thread';
 import { NEUTRAL_DESCRIPTOR } from '@domain/money/quote';
+import { pick } from '@domain/pick';
 import type { Context } from '../core/context';
 import { pagesOf } from '../core/paging';
+import { read } from '../core/store';
+import { blockRef, isBlocking } from '../messages/blocks';
+import { isOpenTo } from '../messages/threads';
 import { withoutReason } from '../support/audit';
 
 export type Doc = DocumentSnapshot<unknown>;
@@ -11,7 +15,7 @@ export type Doc = DocumentSnapshot<unknown>;
 export interface Place {
   find(collection: Query<unknown>, user: User, ctx: Context): Query<unknown> | DocumentReference<unknown>;
   /** What the person is given of a document. Without this they are given all of it. */
-  show?(data: DocumentData, ctx: Context): unknown;
+  show?(data: DocumentData, uid: string, ctx: Context): unknown;
   erase(doc: Doc, uid: string, ctx: Context): Promise<unknown>;
 }
 
@@ -45,6 +49,13 @@ export const kept = (field: string, blanks: DocumentData = {}, show?: Place['sho
   show,
   erase: (doc) => doc.ref.update({ [field]: ERASED, ...blanks }),
 });
+
+export async function showThread(data: DocumentData, uid: string, ctx: Context) {
+  const thread = data as Thread;
+  if (!isOpenTo(thread, uid)) return undefined;
+  const blockedByMe = isBlocking(await read(blockRef(ctx, thread)), thread, uid);
+  return { ...pick(thread, 'id', 'kind', 'bookingId', 'title'), blockedByMe };
+}
 
 export function leaveThread(doc: Doc, uid: string) {
   const { kind, memberIds, title } = doc.data() as Thread;

@@ -7,7 +7,7 @@ import type { Context } from '../core/context';
 import { pagesOf } from '../core/paging';
 import type { Store } from '../core/store';
 import { NO_BILLING } from '../invoices/issue';
-import { erasePhotos, photoBytes } from '../media/photos';
+import { erasePhotos } from '../media/photos';
 import { supportThreadId } from '../messages/threads';
 import {
   among,
@@ -17,6 +17,7 @@ import {
   only,
   own,
   remove,
+  showThread,
   theirs,
   where,
   withReasons,
@@ -79,14 +80,7 @@ export const personalData: Record<keyof Store, Place[]> = {
   photos: [
     {
       find: where('ownerId'),
-      // A published photo is given by its address: a large host's would not fit in one reply.
-      show: async (photo, ctx) => ({
-        ...photo,
-        path: photoPath(photo.id, 'full'),
-        webpBase64: photo.isPublic
-          ? undefined
-          : (await photoBytes(ctx, photo.id, 'card'))?.toString('base64'),
-      }),
+      show: (photo) => ({ ...photo, path: photoPath(photo.id, 'full') }),
       erase: (doc, _, ctx) => erasePhotos(ctx, [doc.id]),
     },
   ],
@@ -100,13 +94,10 @@ export const personalData: Record<keyof Store, Place[]> = {
       erase: remove,
     },
   ],
-  threads: [{ find: among('memberIds'), show: only('id', 'kind', 'bookingId', 'title'), erase: leaveThread }],
+  threads: [{ find: among('memberIds'), show: showThread, erase: leaveThread }],
   readMarks: [theirs('userId')],
-  // Being blocked or reported is the other person's secret.
-  blocks: [
-    { find: among('blockedBy'), show: only('memberIds'), erase: remove },
-    { find: among('memberIds'), show: () => undefined, erase: remove },
-  ],
+  // Being blocked or reported is the other person's secret. One's own blocks are shown with their threads.
+  blocks: [{ find: among('memberIds'), show: () => undefined, erase: remove }],
   staffThreads: [
     {
       find: among('memberIds'),

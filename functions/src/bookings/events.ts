@@ -4,6 +4,7 @@ import { moves } from '@domain/bookings/lifecycle';
 import type { Context } from '../core/context';
 import { attempt } from '../core/failures';
 import { sweep } from '../core/paging';
+import { touchPulse } from '../core/pulse';
 import { need } from '../core/store';
 import { syncSettlement } from '../earnings/settlements';
 import { issueInvoices } from '../invoices/issue';
@@ -35,10 +36,7 @@ export async function deliverEvent(ctx: Context, id: string): Promise<void> {
       async () => event.type === 'host_cancelled' && escalateLateCancellation(ctx, booking),
     ),
   ]);
-  // Open apps watch their pulse, and read again whatever they are showing.
-  await Promise.all(
-    members.map((uid) => ctx.store.pulses.doc(uid).set({ at: FieldValue.serverTimestamp() })),
-  );
+  await Promise.all(members.map((uid) => touchPulse(ctx, uid)));
   if (outcomes.every(Boolean)) await stored.ref.delete();
   else await attempt('counting a failure', () => stored.ref.update({ failures: FieldValue.increment(1) }));
 }

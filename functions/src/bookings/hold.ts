@@ -16,7 +16,7 @@ import type { Context } from '../core/context';
 import { isPassing } from '../core/failures';
 import { derivedId } from '../core/ids';
 import { read, readAll } from '../core/store';
-import { blockRef } from '../messages/threads';
+import { blockRef, isStopped, meetingAt } from '../messages/blocks';
 import { postPoints } from '../rewards/ledger';
 import { newBooking } from './newBooking';
 
@@ -81,13 +81,15 @@ async function judge(
   admit(guestAccess, epoch);
   if (stored?.status !== 'published' || !calendar || !guest) refuse('listing_unavailable');
   if (stored.hostId === uid) refuse('own_listing');
+  const meeting = meetingAt(stored, uid);
   const [[block, spent], hostAccess] = await Promise.all([
-    readAll([blockRef(ctx, [uid, stored.hostId]), pointsEntries.doc(`${id}_spend`)], tx),
+    readAll([blockRef(ctx, meeting), pointsEntries.doc(`${id}_spend`)], tx),
     // Without a lock, which all of a host's listings would share.
     read(access.doc(stored.hostId)),
   ]);
+  if (isStopped(block, meeting, uid)) refuse('listing_unavailable');
   // A deleted or suspended host's listings go off one by one, and that work may have been cut short.
-  if (block || (hostAccess && hostAccess.status !== 'active')) refuse('listing_unavailable');
+  if (hostAccess && hostAccess.status !== 'active') refuse('listing_unavailable');
   // The ledger remembers a failed submit for longer than its released hold does.
   if (spent) refuse('payment_failed');
 

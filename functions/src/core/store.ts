@@ -30,6 +30,7 @@ import type { HostMonth } from '../earnings/hostMonths';
 import type { Settlement } from '../earnings/settlements';
 import type { StoredDraft } from '../listings/drafts';
 import type { Photo } from '../media/photos';
+import type { Block } from '../messages/blocks';
 import type { StoredMessage } from '../messages/threads';
 import type { StoredNotice } from '../notifications/deliver';
 import type { StoredReview } from '../reviews/reviews';
@@ -96,7 +97,7 @@ export function openStore(db: Firestore) {
     threads: of<Thread>('threads'),
     messages: nested<StoredMessage>('messages'),
     readMarks: of<{ threadId: string; userId: string; readAt: Timestamp }>('readMarks'),
-    blocks: of<{ memberIds: string[]; blockedBy: string[] }>('blocks'),
+    blocks: of<Block>('blocks'),
     staffThreads: of<{ memberIds: string[] }>('staffThreads'),
     notices: of<StoredNotice>('notices'),
 

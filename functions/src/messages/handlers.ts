@@ -1,6 +1,5 @@
 import type { User } from '@domain/accounts/user';
 import { refuse } from '@domain/errors';
-import { needsProtection } from '@domain/laws';
 import { unreadCount, type Thread } from '@domain/messages/thread';
 import type { ThreadRow } from '@domain/operations/messages';
 import { pick } from '@domain/pick';
@@ -10,10 +9,10 @@ import type { Handler } from '../core/callers';
 import { derivedId } from '../core/ids';
 import { pageOf } from '../core/paging';
 import { need, read } from '../core/store';
-import { blockRef, ensureBookingThread, ensureThread, ownThread } from './threads';
+import { blockRef, hidesOther, isBlocking, isStopped, meetingAt, withBlocking } from './blocks';
+import { ensureBookingThread, ensureThread, isShared, ownThread } from './threads';
 
 const othersIn = (thread: Thread, uid: string) => thread.memberIds.filter((id) => id !== uid);
-const hidesOther = (thread: Thread, uid: string) => thread.hostHidden && thread.memberIds[0] === uid;
 
 const rowOf = (thread: Thread, uid: string, users: Map<string, User>): ThreadRow => ({
   ...pick(thread, 'id', 'kind', 'bookingId', 'listingId', 'title', 'lastMessage'),
@@ -35,15 +34,14 @@ export const listThreads: Handler<'listThreads'> = async (ctx, { cursor }, { uid
 export const getThread: Handler<'getThread'> = async (ctx, { threadId }, { uid }) => {
   const thread = await ownThread(ctx, threadId, uid);
   const others = othersIn(thread, uid);
-  const [users, block] = await Promise.all([
-    usersById(ctx, others),
-    read(ctx.store.blocks.doc(thread.pairId)),
-  ]);
+  const [users, block] = await Promise.all([usersById(ctx, others), read(blockRef(ctx, thread))]);
   return {
     ...rowOf(thread, uid, users),
-    otherId: hidesOther(thread, uid) ? null : (others[0] ?? null),
-    blockedByMe: block?.blockedBy.includes(uid) ?? false,
-    canWrite: !block && others.every((id) => users.get(id)?.deletionRequestedAt === null),
+    // Given for merely opening a question, it would let anyone sort listings by host unseen.
+    otherId: isShared(thread) && !hidesOther(thread, uid) ? (others[0] ?? null) : null,
+    blockedByMe: isBlocking(block, thread, uid),
+    canWrite:
+      !isStopped(block, thread, uid) && others.every((id) => users.get(id)?.deletionRequestedAt === null),
   };
 };
 
@@ -57,29 +55,19 @@ export const askHost: Handler<'askHost'> = async (ctx, { listingId }, { uid }) =
   const listing = await read(ctx.store.hostListings.doc(listingId));
   if (listing?.status !== 'published') refuse('listing_unavailable');
   if (listing.hostId === uid) refuse('own_listing');
-  const memberIds = [uid, listing.hostId];
-  if (await read(blockRef(ctx, memberIds))) refuse('cannot_message');
+  const meeting = meetingAt(listing, uid);
+  if (isStopped(await read(blockRef(ctx, meeting)), meeting, uid)) refuse('cannot_message');
   const id = derivedId('question', uid, listingId);
-  return {
-    threadId: await ensureThread(ctx, {
-      id,
-      kind: 'booking',
-      memberIds,
-      listingId,
-      title: listing.title,
-      hostHidden: needsProtection(listing.countryCode),
-    }),
-  };
+  return { threadId: await ensureThread(ctx, { ...meeting, id, kind: 'booking', title: listing.title }) };
 };
 
 export const setBlocked: Handler<'setBlocked'> = async (ctx, { threadId, blocked }, { uid }) => {
-  const { kind, memberIds } = await ownThread(ctx, threadId, uid);
-  if (kind === 'support') refuse('forbidden');
-  const ref = blockRef(ctx, memberIds);
+  const thread = await ownThread(ctx, threadId, uid);
+  if (thread.kind === 'support') refuse('forbidden');
+  const ref = blockRef(ctx, thread);
   await ctx.db.runTransaction(async (tx) => {
-    const others = (await read(ref, tx))?.blockedBy.filter((id) => id !== uid) ?? [];
-    const blockedBy = blocked ? [...others, uid] : others;
-    if (blockedBy.length) tx.set(ref, { memberIds, blockedBy });
+    const block = withBlocking(await read(ref, tx), thread, uid, blocked);
+    if (block.blockedBy.length) tx.set(ref, block);
     else tx.delete(ref);
   });
 };

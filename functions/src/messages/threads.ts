@@ -9,6 +9,7 @@ import type { Context } from '../core/context';
 import { unlessExists } from '../core/failures';
 import { derivedId } from '../core/ids';
 import { messagesOf, need } from '../core/store';
+import { blockRef } from './blocks';
 
 /** Messages carry the database's own time, which is the only time that the rules can check. */
 export interface StoredMessage extends Omit<Message, 'sentAt'> {
@@ -16,9 +17,6 @@ export interface StoredMessage extends Omit<Message, 'sentAt'> {
 }
 
 export const supportThreadId = (uid: string): string => derivedId('support', uid);
-
-export const blockRef = (ctx: Context, memberIds: string[]) =>
-  ctx.store.blocks.doc(derivedId(...[...memberIds].sort()));
 
 type Opening = Pick<Thread, 'id' | 'kind' | 'memberIds'> &
   Partial<Pick<Thread, 'bookingId' | 'listingId' | 'title' | 'hostHidden'>>;
@@ -30,7 +28,7 @@ export async function ensureThread(ctx: Context, opening: Opening): Promise<stri
     title: '',
     hostHidden: false,
     ...opening,
-    pairId: blockRef(ctx, opening.memberIds).id,
+    pairId: blockRef(ctx, opening).id,
     lastMessage: null,
     lastMessageAt: null,
     unread: [],
@@ -54,11 +52,15 @@ export const ensureBookingThread = (ctx: Context, booking: Booking) =>
     hostHidden: acquaintanceIn(booking, 'guest') === 'nothing',
   });
 
+/** A question that was opened and never asked is the guest's alone. */
+export const isShared = (thread: Thread): boolean => Boolean(thread.bookingId || thread.lastMessageAt);
+
+export const isOpenTo = (thread: Thread, uid: string): boolean =>
+  isShared(thread) ? thread.memberIds.includes(uid) : thread.memberIds[0] === uid;
+
 export async function ownThread(ctx: Context, threadId: string, uid: string): Promise<Thread> {
   const thread = await need(ctx.store.threads.doc(threadId));
-  // A question that was opened and never asked is the guest's alone.
-  const members = thread.bookingId || thread.lastMessageAt ? thread.memberIds : thread.memberIds.slice(0, 1);
-  return members.includes(uid) ? thread : refuse('not_found');
+  return isOpenTo(thread, uid) ? thread : refuse('not_found');
 }
 
 /** Only a member's report or call for help does this. It is noted apart, where the other member cannot see it. */

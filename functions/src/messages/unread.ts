@@ -4,10 +4,12 @@ import { HOUR } from '@domain/dates';
 import { limits } from '@domain/limits';
 import { readMarkId, SUPPORT, SYSTEM, type Message, type Thread } from '@domain/messages/thread';
 import type { Context } from '../core/context';
+import { touchPulse } from '../core/pulse';
 import { countUse } from '../core/rateLimit';
 import { messagesOf, read, readAll } from '../core/store';
 import { tellOfMessage } from '../notifications/policy';
 import { raiseTicketIn } from '../support/tickets';
+import { isShared } from './threads';
 
 // The badge stops counting at "9+", so a thread need not remember more than this for each member.
 const UNREAD_KEPT = 10;
@@ -54,7 +56,7 @@ export async function absorbMessage(ctx: Context, threadId: string, id: string):
   };
   const fromMember = ![SYSTEM, SUPPORT].includes(message.senderId);
 
-  const thread = await ctx.db.runTransaction(async (tx) => {
+  const absorbed = await ctx.db.runTransaction(async (tx) => {
     const before = await read(ctx.store.threads.doc(threadId), tx);
     if (!before) return null;
     const isLatest = message.sentAt > (before.lastMessageAt ?? '');
@@ -65,9 +67,11 @@ export async function absorbMessage(ctx: Context, threadId: string, id: string):
     if (before.kind === 'support' && fromMember && isLatest)
       await raiseTicketIn(ctx, tx, message.senderId, 'question', null);
     tx.update(ctx.store.threads.doc(threadId), changes);
-    return { ...before, ...changes };
+    return { thread: { ...before, ...changes }, wasShared: isShared(before) };
   });
-  if (thread && message.senderId !== SYSTEM) await tellOfMessage(ctx, thread, id);
+  // Asking a question is what lets the guest watch the host's read mark.
+  if (absorbed?.thread.kind === 'booking' && !absorbed.wasShared) await touchPulse(ctx, message.senderId);
+  if (absorbed && message.senderId !== SYSTEM) await tellOfMessage(ctx, absorbed.thread, id);
   if (fromMember) await muteIfFlooding(ctx, message);
 }
 
