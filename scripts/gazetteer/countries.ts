@@ -1,9 +1,9 @@
 import { getCountryData, type TCountryCode } from 'countries-list';
-import type { Area } from '@server/places/asset';
+import { NameType, type Area } from '@server/places/asset';
 import { toKey } from '@server/places/words';
 import { sizePoints, totalPopulation, type Entry } from './entry';
 import { addFragments, keysFor } from './keys';
-import { territoryCircle } from './territory';
+import { circleAround, mainTerritory } from './territory';
 
 const DISPLAY_NAMES = ['en', 'es', 'fr', 'de'].map(
   (language) => new Intl.DisplayNames(language, { type: 'region' }),
@@ -14,20 +14,13 @@ const ALIASES: Record<string, string[]> = {
   AE: ['VAE'],
   BA: ['Bosnia'],
   CH: ['Svizzera'],
-  GB: [
-    'Großbritannien',
-    'Gran Bretaña',
-    'Grande-Bretagne',
-    'England',
-    'Scotland',
-    'Wales',
-    'Northern Ireland',
-  ],
-  KR: ['Korea', '한국'],
+  CZ: ['República Checa', 'République tchèque', 'Tschechische Republik'],
+  GB: ['Großbritannien', 'Gran Bretaña', 'Grande-Bretagne'],
+  KR: ['Korea', 'Corea', 'Corée', '한국'],
   NL: ['The Netherlands', 'Holanda', 'Hollande'],
   NZ: ['Aotearoa'],
   TW: ['台灣', '台湾'],
-  US: ['EE. UU.'],
+  US: ['EE. UU.', 'Amerika', 'Amérique'],
 };
 
 /** Makes up for the points that towns get for their fame. */
@@ -48,7 +41,7 @@ export const countryArea = (countryCode: string): Area => ({
   codes: [countryCode, getCountryData(countryCode as TCountryCode).iso3].map(toKey),
 });
 
-function toEntry(countryCode: string, towns: Entry[]): Entry {
+export function countryEntry(countryCode: string, towns: Entry[]): Entry {
   const names = namesOf(countryCode);
   const keys = keysFor(names);
   addFragments(keys, names[0]);
@@ -56,7 +49,7 @@ function toEntry(countryCode: string, towns: Entry[]): Entry {
   return {
     name: names[0],
     type: 'country',
-    ...territoryCircle(towns),
+    ...circleAround(mainTerritory(towns)),
     countryCode,
     regionCode: '',
     population,
@@ -65,9 +58,13 @@ function toEntry(countryCode: string, towns: Entry[]): Entry {
   };
 }
 
-/** Every country that has a town. */
-export function countryEntries(towns: Entry[]): Entry[] {
-  const byCountry: Record<string, Entry[]> = {};
-  for (const town of towns) (byCountry[town.countryCode] ??= []).push(town);
-  return Object.entries(byCountry).map(([countryCode, own]) => toEntry(countryCode, own));
+/** The data has "Mexiko" as a name of Mexico City, but a traveller who types it means the country. */
+export function leaveNamesTo(countries: Entry[], towns: Entry[]): void {
+  const keysByCountry = new Map(countries.map(({ countryCode, keys }) => [countryCode, keys]));
+  for (const { countryCode, keys } of towns) {
+    for (const [key, nameType] of keys) {
+      const namesCountry = keysByCountry.get(countryCode)?.get(key) === NameType.own;
+      if (namesCountry && nameType === NameType.common) keys.set(key, NameType.rare);
+    }
+  }
 }

@@ -25,3 +25,9 @@ export const sizePoints = (population: number): number =>
 
 export const totalPopulation = (entries: Entry[]): number =>
   entries.reduce((sum, { population }) => sum + population, 0);
+
+export function groupBy(entries: Entry[], field: 'countryCode' | 'regionCode'): Map<string, Entry[]> {
+  const groups: Record<string, Entry[]> = {};
+  for (const entry of entries) (groups[entry[field]] ??= []).push(entry);
+  return new Map(Object.entries(groups));
+}

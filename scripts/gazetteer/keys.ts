@@ -63,6 +63,13 @@ export function keysFor(ownNames: string[], otherNames: string[] = []): Keys {
   return keys;
 }
 
+/** For a place whose other names are all known to be in use. */
+export function keysInUse(name: string, otherNames: string[]): Keys {
+  const keys = keysFor([name]);
+  for (const other of otherNames) addName(keys, other, NameType.common);
+  return keys;
+}
+
 /** Lets a well-known place be found by a later word of its name. */
 export function addFragments(keys: Keys, name: string): void {
   const words = toWords(name);

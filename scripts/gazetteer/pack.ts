@@ -1,9 +1,12 @@
 import { cell, encodeAsset, NameType, PlaceType, UNITS_PER_DEGREE, type Area } from '@server/places/asset';
+import { toKey } from '@server/places/words';
 import { countryArea } from './countries';
 import type { Entry } from './entry';
-import { regionArea } from './regions/regionArea';
+import { nicknamesOf } from './nicknames';
+import { regionArea } from './regions/regions';
 
 const DESTINATION_POINTS = 25;
+const NICKNAME_POINTS = 15;
 const NAME_PENALTIES: Record<number, number> = {
   [NameType.common]: 16,
   [NameType.fragment]: 30,
@@ -39,15 +42,19 @@ function sortedByBytes<Row extends { bytes: string }>(rows: Row[]): Row[] {
 }
 
 function nameColumns(places: Entry[]) {
-  const unsorted = places.flatMap((place, id) =>
-    [...place.keys].map(([key, nameType]) => ({
+  const unsorted = places.flatMap((place, id) => {
+    const row = (key: string, nameType: number, points = 0) => ({
       // With one character for each UTF-8 byte, strings sort in the order that the index is searched in.
       bytes: Buffer.byteLength(key) === key.length ? key : Buffer.from(key).toString('latin1'),
       id,
       nameType,
-      score: scoreOf(place, nameType),
-    })),
-  );
+      score: scoreOf(place, nameType) + points,
+    });
+    return [
+      ...[...place.keys].map(([key, nameType]) => row(key, nameType)),
+      ...nicknamesOf(place).map((nickname) => row(toKey(nickname), NameType.own, NICKNAME_POINTS)),
+    ];
+  });
   const rows = sortedByBytes(unsorted);
   const [keyStart, keyText] = packTexts(
     rows.map(({ bytes }) => bytes),

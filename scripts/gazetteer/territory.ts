@@ -13,7 +13,7 @@ const multiPoint = (points: Point[]) => ({
 });
 
 /** Leaves out the likes of Hawaii and the Azores, which would pull the centre out to sea. */
-function mainTerritory(towns: Point[]): Point[] {
+export function mainTerritory(towns: Point[]): Point[] {
   const [lng, lat] = geoCentroid(multiPoint(towns));
   const distances = towns.map((town) => distanceKm({ lat, lng }, town)).sort((a, b) => a - b);
   const edgeKm = distances.find((km, at) => {
@@ -23,14 +23,12 @@ function mainTerritory(towns: Point[]): Point[] {
   return towns.filter((town) => distanceKm({ lat, lng }, town) <= (edgeKm ?? Infinity));
 }
 
-/** A circle around the main territory of the country that has these towns. */
-export function territoryCircle(towns: Point[]): Point & { radiusKm: number } {
-  const main = mainTerritory(towns);
-  const [[west, south], [east, north]] = geoBounds(multiPoint(main));
+export function circleAround(towns: Point[]): Point & { radiusKm: number } {
+  const [[west, south], [east, north]] = geoBounds(multiPoint(towns));
   const centre = {
     lat: (south + north) / 2,
     lng: wrapLongitude((west + east + (west > east ? 360 : 0)) / 2),
   };
-  const farthestKm = main.reduce((km, town) => Math.max(km, distanceKm(centre, town)), 0);
+  const farthestKm = towns.reduce((km, town) => Math.max(km, distanceKm(centre, town)), 0);
   return { ...centre, radiusKm: Math.ceil(farthestKm) + MARGIN_KM };
 }

@@ -16,6 +16,9 @@ const MIN_IMPORTANCE_FOR_FRAGMENTS = 110;
 const VILLAGE = { population: 2_000, radiusKm: 8 };
 const METROPOLIS = { population: 5_000_000, radiusKm: 30 };
 
+/** A town's radius takes in the country around it, while whoever names a district wants to stay in it. */
+const DISTRICT_SHARE = 1 / 4;
+
 function radiusKmFor(population: number): number {
   const growth = Math.cbrt(Math.max(0, population - VILLAGE.population) / METROPOLIS.population);
   return Math.round(VILLAGE.radiusKm + (METROPOLIS.radiusKm - VILLAGE.radiusKm) * Math.min(1, growth));
@@ -33,7 +36,7 @@ function toEntry(source: GeoName): Entry {
   const keys = keysFor([name, source.asciiName], source.otherNames);
   if (importance >= MIN_IMPORTANCE_FOR_FRAGMENTS) addFragments(keys, name);
   const type = source.featureCode === DISTRICT || NUMBERED.test(name) ? 'district' : 'town';
-  const radiusKm = radiusKmFor(population);
+  const radiusKm = radiusKmFor(population) * (type === 'district' ? DISTRICT_SHARE : 1);
   return { name, type, lat, lng, countryCode, regionCode, population, radiusKm, importance, keys };
 }
 

@@ -9,7 +9,16 @@ export interface Area {
   codes: string[];
 }
 
-export const PlaceType = { town: 0, district: 1, destination: 2, country: 3 } as const;
+/** The first three can be the town of an address. A locality is an island, a coast or the like. */
+export const PlaceType = {
+  town: 0,
+  district: 1,
+  destination: 2,
+  quarter: 3,
+  locality: 4,
+  region: 5,
+  country: 6,
+} as const;
 
 /** How a name relates to its place, the most telling first. A fragment is "Vegas" for Las Vegas. */
 export const NameType = { own: 0, common: 1, rare: 2, fragment: 3, code: 4 } as const;

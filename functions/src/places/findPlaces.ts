@@ -2,19 +2,24 @@ import type { Place } from '@domain/search/places';
 import { NameType, type Area } from './asset';
 import type { Atlas } from './atlas';
 import { LIKELY_NAMESAKES, MAX_NAMESAKES, rankedIds, type Match } from './nameIndex';
+import { parseQuery, type Query } from './query';
 import { corrections } from './typos';
-import { toWords } from './words';
 
 const MAX_RESULTS = 8;
-const MAX_TEXT_LENGTH = 200;
 
 /** A place can match under many names, so it takes several times the rows to fill the list. */
 const PREFIX_ROWS = 64;
 const ROWS_PER_GUESS = 8;
 
+/** Without a comma, only this many words at the end are tried as the whereabouts of a misspelt name. */
+const MAX_QUALIFIER_WORDS = 2;
+
 const WHOLE_NAME_POINTS_PER_BYTE = 9;
 const MAX_WHOLE_NAME_POINTS = 36;
 const NEIGHBOUR_PENALTY = 10;
+const SLIP_PENALTY = 2 * MAX_WHOLE_NAME_POINTS;
+/** A loose reading fits some village by chance, so it counts only for about a city named in full. */
+const MIN_GUESSED_SCORE = 140;
 
 /**
  * Three letters are more likely the start of Berlin than all of some village, while a longer name is
@@ -71,24 +76,67 @@ function withoutObscure(matches: Match[]): Match[] {
   return matches.filter(({ nameType, score }) => nameType !== NameType.rare || score === bestScore);
 }
 
-export function findPlaces(atlas: Atlas, text: string): Place[] {
-  const typed = text.slice(0, MAX_TEXT_LENGTH);
-  const words = toWords(typed);
-  if (words.length === 0) return [];
+/** Places whose whole name is `key`. */
+const namedExactly = (atlas: Atlas, key: string): Match[] =>
+  byName(atlas, key, MAX_NAMESAKES, 0).filter(({ nameType }) => nameType <= NameType.common);
 
-  const keyOfFirst = (count: number) => words.slice(0, count).join('');
-  const comma = toWords(typed.replace(/,.*/s, '')).length;
-  const matches = byName(atlas, keyOfFirst(words.length));
-  for (let split = 1; split < words.length; split++) {
-    const found = qualified(atlas, byName(atlas, keyOfFirst(split), MAX_NAMESAKES), words.slice(split));
-    // Without a comma, "san fr" is San Francisco before it is anything in France.
-    matches.push(...rescored(found, split === comma ? 0 : -MAX_WHOLE_NAME_POINTS));
+const byCorrectedName = (atlas: Atlas, key: string, slips?: number): Match[] =>
+  corrections(atlas.names, key, slips).flatMap((guess) =>
+    byName(atlas, guess, ROWS_PER_GUESS, ROWS_PER_GUESS),
+  );
+
+const wellKnown = (matches: Match[]): Match[] => matches.filter(({ score }) => score >= MIN_GUESSED_SCORE);
+
+function asTyped(atlas: Atlas, { key, cores, splits }: Query): Match[] {
+  return [
+    ...byName(atlas, key),
+    ...cores.flatMap((core) => rescored(wellKnown(namedExactly(atlas, core)), -MAX_WHOLE_NAME_POINTS)),
+    ...splits.flatMap(({ before, after, atComma }) => {
+      const nameFirst = qualified(atlas, byName(atlas, before.join(''), MAX_NAMESAKES), after);
+      // Without a comma, "san fr" is San Francisco before it is anything in France.
+      return rescored(nameFirst, atComma ? 0 : -MAX_WHOLE_NAME_POINTS);
+    }),
+  ];
+}
+
+/** Ever looser readings, for a text that matches nothing as it stands. */
+const GUESSES: ((atlas: Atlas, query: Query) => Match[])[] = [
+  // "Spain Barcelona"
+  (atlas, { splits }) =>
+    splits.flatMap(({ before, after }) =>
+      qualified(atlas, byName(atlas, after.join(''), MAX_NAMESAKES), before),
+    ),
+  // "Barcelnoa"
+  (atlas, { key }) => byCorrectedName(atlas, key),
+  // "Barcelnoa Spain", "Barcelona Spian"
+  (atlas, { splits }) =>
+    splits
+      .filter(({ atComma, after }) => atComma || after.length <= MAX_QUALIFIER_WORDS)
+      .flatMap(({ before, after }) => {
+        const named = namedExactly(atlas, before.join(''));
+        return [
+          ...qualified(atlas, byCorrectedName(atlas, before.join('')), after),
+          ...corrections(atlas.names, after.join('')).flatMap((guess) => qualified(atlas, named, [guess])),
+        ];
+      }),
+  // "Barselonna"
+  (atlas, { key }) => wellKnown(byCorrectedName(atlas, key, 2)),
+  // "Sagrada Família Barcelona"
+  (atlas, { splits }) =>
+    splits.flatMap(({ before, after }) =>
+      wellKnown([before, after].flatMap((words) => namedExactly(atlas, words.join('')))),
+    ),
+];
+
+export function findPlaces(atlas: Atlas, text: string): Place[] {
+  const query = parseQuery(text);
+  if (!query.key) return [];
+
+  let matches = asTyped(atlas, query);
+  // "Tornto" begins a foreign spelling of Thornton, but is more likely a slip.
+  if (matches.length > 0 && matches.every(({ nameType }) => nameType !== NameType.own)) {
+    matches.push(...rescored(wellKnown(byCorrectedName(atlas, query.key)), -SLIP_PENALTY));
   }
-  if (matches.length === 0) {
-    const guesses = corrections(atlas.names, keyOfFirst(comma)).flatMap((guess) =>
-      byName(atlas, guess, ROWS_PER_GUESS, ROWS_PER_GUESS),
-    );
-    matches.push(...qualified(atlas, guesses, words.slice(comma)));
-  }
+  for (const guess of GUESSES) if (matches.length === 0) matches = guess(atlas, query);
   return atlas.places.distinct(rankedIds(withoutObscure(matches)), MAX_RESULTS);
 }

@@ -59,8 +59,45 @@ describe('findPlaces', () => {
     ['uk', 'United Kingdom GB'],
     ['Allemagne', 'Germany DE'],
     ['日本', 'Japan JP'],
+    ['Mexiko', 'Mexico MX'],
+    ['República Checa', 'Czechia CZ'],
+    ['Toskana', 'Tuscany IT'],
+    ['Écosse', 'Scotland GB'],
+    ['California', 'California US'],
+    ['New York State', 'New York State US'],
+    ['Wien', 'Vienna AT'],
+    ['Genf', 'Genève CH'],
+    ['Majorque', 'Mallorca ES'],
+    ['Rhodes', 'Rhodes GR'],
+    ['Côte d’Azur', 'French Riviera FR'],
+    ['Lagos Algarve', 'Lagos PT'],
+    ['Vancouver, Washington', 'Vancouver US'],
+    ['Shibuya', 'Shibuya JP'],
+    ['渋谷', 'Shibuya JP'],
+    ['soho', 'Soho GB'],
+    ['soho new york', 'SoHo US'],
+    ['the Castro', 'Castro US'],
+    ['Paris Marais', 'Le Marais FR'],
+    ['Palermo', 'Palermo IT'],
+    ['Valencia', 'Valencia ES'],
+    ['LA', 'Los Angeles US'],
+    ['Grande Canarie', 'Gran Canaria ES'],
+    ['die Schweiz', 'Switzerland CH'],
+    ['Berlin city centre', 'Berlin DE'],
+    ['75011 Paris', 'Paris FR'],
+    ['La Paz', 'La Paz BO'],
+    ['Spain Barcelona', 'Barcelona ES'],
+    ['Barcelnoa Spain', 'Barcelona ES'],
+    ['Paris, Texsa', 'Paris US'],
+    ['Tornto', 'Toronto CA'],
+    ['Provinstown', 'Provincetown US'],
+    ['hotel in Lisbon', 'Lisbon PT'],
   ])('puts the obvious answer to %j first', (text, caption) => {
     expect(captions(gazetteer.findPlaces(text))[0]).toBe(caption);
+  });
+
+  it.each(['Qwxzvbnm', 'Zzyzzx Qqq'])('makes no wild guess at %j', (text) => {
+    expect(gazetteer.findPlaces(text)).toEqual([]);
   });
 
   it('leaves out places that match only by a nickname', () => {
@@ -88,7 +125,14 @@ describe('findPlaces', () => {
     expect([first('Hallstatt').radiusKm, first('Shanghai').radiusKm]).toEqual([8, 30]);
   });
 
+  it('keeps the search for a district inside its city', () => {
+    expect(first('Schöneberg')).toMatchObject({ region: 'Berlin', radiusKm: 4 });
+    expect(first('Chueca')).toMatchObject({ region: 'Madrid', radiusKm: 2 });
+  });
+
   it.each([
+    ['Mallorca', ['Andratx', 'Capdepera', 'Pollença'], 'Ciutadella'],
+    ['Tuscany', ['Carrara', 'Grosseto'], 'Rome'],
     ['USA', ['Seattle', 'Miami', 'Boston'], 'Honolulu'],
     ['Portugal', ['Porto', 'Faro, Portugal'], 'Ponta Delgada'],
     ['Fiji', ['Suva', 'Labasa'], 'Auckland'],
@@ -113,6 +157,12 @@ describe('geocode', () => {
     ['Keizersgracht 12, 1015 NY Amsterdam', 'Amsterdam NL'],
     ['Rue de Paris 3 Lyon', 'Lyon FR'],
     ['3 rue Victor Hugo Lyon', 'Lyon FR'],
+    ['12 rue des Archives Paris 4e', 'Paris FR'],
+    ['53 Christopher St, NYC', 'New York US'],
+    ['Honduras 4800, Palermo, CABA', 'Buenos Aires AR'],
+    ['Oia 847 02, Santorini, Greece', 'Oía GR'],
+    ['Rua Direita 5, Lagos, Algarve', 'Lagos PT'],
+    ['4 Hartford St, Castro, San Francisco', 'San Francisco US'],
     ['Via Roma 1, 20121 Milano (MI)', 'Milan IT'],
     ['Calle Mayor 5, 08870 Sitges, Barcelona, España', 'Sitges ES'],
     ['Londres 247, Coyoacán, CDMX', 'Coyoacán MX'],
@@ -133,6 +183,8 @@ describe('geocode', () => {
   it.each([
     '',
     'France',
+    'Tuscany',
+    'Finca Son Vent, Mallorca',
     '12 London Road',
     '12 London Road, Zorkville',
     '12 London Road Zorkville UK',
@@ -156,9 +208,10 @@ describe('townsNear', () => {
     expect(captions(gazetteer.townsNear({ lat: -16.5, lng: -179.9 }, 100))).toContain('Labasa FJ');
   });
 
-  it('finds nothing at sea, and never a country', () => {
+  it('finds nothing at sea, and only towns', () => {
     expect(gazetteer.townsNear({ lat: 30, lng: -40 }, 300)).toEqual([]);
     expect(captions(gazetteer.townsNear(first('Germany'), 20))).not.toContain('Germany DE');
+    expect(captions(gazetteer.townsNear(first('Mallorca'), 5))).not.toContain('Mallorca ES');
   });
 });
 

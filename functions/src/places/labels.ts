@@ -1,14 +1,7 @@
 import { KM_PER_DEGREE, wrapLongitude } from '@domain/geo';
 import type { PlaceLabel } from '@domain/search/places';
+import type { Bounds } from '@domain/search/search';
 import type { Atlas } from './atlas';
-
-/** A map view. `west` is greater than `east` when it crosses the antimeridian. */
-export interface Bounds {
-  south: number;
-  west: number;
-  north: number;
-  east: number;
-}
 
 const MAX_DISTRICT_VIEW_KM = 60;
 
@@ -29,7 +22,7 @@ export function labels({ places }: Atlas, { south, west, north, east }: Bounds, 
     const y = (places.lat(id) - south) / height;
     if (y < 0 || y > 1) continue;
     const x = degreesEast(west, places.lng(id)) / width;
-    if (x > 1 || places.is(id, 'country') || (!showsDistricts && places.is(id, 'district'))) continue;
+    if (x > 1 || !places.isSettlement(id) || (!showsDistricts && places.is(id, 'district'))) continue;
     if (chosen.every((other) => (other.x - x) ** 2 + (other.y - y) ** 2 >= squaredGap))
       chosen.push({ id, x, y });
   }

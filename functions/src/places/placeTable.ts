@@ -5,6 +5,13 @@ import { cell, PlaceType, UNITS_PER_DEGREE, type Area, type Asset } from './asse
 /** Provinces go by the name of their capital, as in "Ronda, Málaga". */
 const PROVINCE_REACH_KM = 110;
 
+/** Every other type of place is a destination to the app. */
+const KINDS: Record<number, Place['kind']> = {
+  [PlaceType.town]: 'town',
+  [PlaceType.district]: 'town',
+  [PlaceType.country]: 'country',
+};
+
 const utf8 = new TextDecoder();
 
 /** Reads places by id. Ids run from 0 to `count`, the most important place first. */
@@ -33,6 +40,11 @@ export class PlaceTable {
     return this.asset.columns.placeType[id] === PlaceType[type];
   }
 
+  /** Whether a stay may give the place as its town. That goes on invoices, where "Castro" would say too much. */
+  isSettlement(id: number): boolean {
+    return cell(this.asset.columns.placeType, id) <= PlaceType.destination;
+  }
+
   name(id: number): string {
     const { titleStart, titleText } = this.asset.columns;
     return utf8.decode(titleText.subarray(cell(titleStart, id), cell(titleStart, id + 1)));
@@ -48,9 +60,10 @@ export class PlaceTable {
   /** Whether people would name `outer` to say where `inner` is. */
   surrounds(outer: number, inner: number): boolean {
     const { population, area, radiusKm } = this.asset.columns;
-    if (this.is(outer, 'country') || cell(population, outer) <= cell(population, inner)) return false;
-    const reachKm = Math.max(cell(radiusKm, outer), area[outer] === area[inner] ? PROVINCE_REACH_KM : 0);
-    return distanceKm(this.point(outer), this.point(inner)) <= reachKm;
+    const km = distanceKm(this.point(outer), this.point(inner));
+    if (this.is(outer, 'locality')) return outer !== inner && km <= cell(radiusKm, outer);
+    if (!this.isSettlement(outer) || cell(population, outer) <= cell(population, inner)) return false;
+    return km <= Math.max(cell(radiusKm, outer), area[outer] === area[inner] ? PROVINCE_REACH_KM : 0);
   }
 
   place(id: number): Place {
@@ -60,7 +73,7 @@ export class PlaceTable {
       name,
       region: region === name ? null : region,
       countryCode,
-      kind: (['country', 'destination'] as const).find((kind) => this.is(id, kind)) ?? 'town',
+      kind: KINDS[cell(this.asset.columns.placeType, id)] ?? 'destination',
       ...this.point(id),
       radiusKm: cell(this.asset.columns.radiusKm, id),
     };

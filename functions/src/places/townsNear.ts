@@ -11,7 +11,7 @@ export function townsNear({ places }: Atlas, point: Point, km: number): Place[] 
     // Latitude alone rules out nearly every place, which makes a plain scan fast enough.
     if (Math.abs(places.lat(id) - point.lat) * KM_PER_DEGREE > reachKm) continue;
     const distance = distanceKm(point, places.point(id));
-    if (distance <= reachKm && !places.is(id, 'country')) {
+    if (distance <= reachKm && places.isSettlement(id)) {
       nearest.push({ id, km: distance });
       nearest.sort((a, b) => a.km - b.km).splice(MAX_RESULTS);
       reachKm = nearest[MAX_RESULTS - 1]?.km ?? km;

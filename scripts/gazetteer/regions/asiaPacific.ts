@@ -5,7 +5,7 @@ export const asiaPacific = {
     '03': 'Northern Territory, NT',
     '04': 'Queensland, QLD',
     '05': 'South Australia, SA',
-    '06': 'Tasmania, TAS',
+    '06': 'Tasmania, Tasmanie, Tasmanien, TAS',
     '07': 'Victoria, VIC',
     '08': 'Western Australia, WA',
   },

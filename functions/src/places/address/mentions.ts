@@ -4,10 +4,11 @@ import { MAX_NAMESAKES, type Match } from '../nameIndex';
 import { beside, isNumber, isUnspaced, type Span, type Token } from './tokens';
 import { FILLER_WORDS } from './vocabulary';
 
-/** Words of an address that are the name of some town, region or country. */
+/** Words of an address that are the name of some town, locality, region or country. */
 export interface Mention extends Span {
   key: string;
   towns: Match[];
+  localities: Match[];
   areas: Area[];
 }
 
@@ -18,10 +19,8 @@ export const isTelling = (token: Token): boolean =>
   !isNumber(token) && !FILLER_WORDS.has(token.word) && (token.word.length > 2 || isUnspaced(token));
 
 export function findMentions({ names, places, areas }: Atlas, tokens: Token[]): Mention[] {
-  const townsNamed = (key: string) =>
-    names
-      .best(names.named(key), MAX_NAMESAKES)
-      .filter(({ id, nameType }) => nameType < NameType.fragment && !places.is(id, 'country'));
+  const placesNamed = (key: string) =>
+    names.best(names.named(key), MAX_NAMESAKES).filter(({ nameType }) => nameType < NameType.fragment);
 
   return tokens.flatMap((first, from) => {
     const mentions: Mention[] = [];
@@ -31,10 +30,14 @@ export function findMentions({ names, places, areas }: Atlas, tokens: Token[]): 
       if (token.part !== first.part || isNumber(token)) break;
       key += token.word;
       telling ||= isTelling(token) || (offset > 0 && !FILLER_WORDS.has(token.word) && key.length > 3);
-      const towns = telling && key.length > 1 ? townsNamed(key) : [];
-      mentions.push({ from, to: from + offset + 1, key, towns, areas: areas.get(key) ?? [] });
+      const named = telling && key.length > 1 ? placesNamed(key) : [];
+      const towns = named.filter(({ id }) => places.isSettlement(id));
+      const localities = named.filter(({ id }) => places.is(id, 'locality'));
+      mentions.push({ from, to: from + offset + 1, key, towns, localities, areas: areas.get(key) ?? [] });
     }
-    return mentions.filter((mention) => mention.towns.length + mention.areas.length > 0);
+    return mentions.filter(
+      (mention) => mention.towns.length + mention.localities.length + mention.areas.length > 0,
+    );
   });
 }
 
@@ -48,9 +51,9 @@ export const longestMentions = (mentions: Mention[]): Mention[] =>
 export function isStrayCode(
   tokens: Token[],
   mentions: Mention[],
-  { key, to, towns, areas }: Mention,
+  { key, to, towns, localities, areas }: Mention,
 ): boolean {
-  if (towns.length > 0 || areas.some(({ names }) => names.includes(key))) return false;
+  if (towns.length + localities.length > 0 || areas.some(({ names }) => names.includes(key))) return false;
   const isBeforeWord = beside(tokens, to - 1, 1)?.digits === 0;
   return isBeforeWord && !mentions.some((next) => next.from === to && next.areas.length > 0);
 }

@@ -31,7 +31,10 @@ const likeliest = ({ towns }: Mention): Match[] => towns.slice(0, LIKELY_NAMESAK
 /** What the rest of the address says for and against a town. */
 function weighContext(places: PlaceTable, others: Mention[], id: number) {
   const [region, country] = places.areas(id);
-  const regions = others.filter(({ areas }) => areas.includes(region));
+  const regions = others.filter(
+    ({ areas, localities }) =>
+      areas.includes(region) || localities.some((locality) => places.surrounds(locality.id, id)),
+  );
   const countries = others.filter(({ areas }) => areas.includes(country));
   const around = others.flatMap((mention) => {
     const town = likeliest(mention).find((other) => places.surrounds(other.id, id));

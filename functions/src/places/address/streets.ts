@@ -43,7 +43,10 @@ function mayHoldTown(tokens: Token[], mentions: Mention[], start: number): boole
 
 function streetOpenedAt(tokens: Token[], mentions: Mention[], at: number): Street {
   const { to } = runAround(tokens, at);
-  if (mayHoldTown(tokens, mentions, to) || isHouseNumber(beside(tokens, to - 1, 1))) return { from: at, to };
+  // With a number in front, one behind belongs to the town: "12 rue des Archives Paris 4e".
+  const endsInHouseNumber =
+    isHouseNumber(beside(tokens, to - 1, 1)) && !isHouseNumber(beside(tokens, at, -1));
+  if (mayHoldTown(tokens, mentions, to) || endsInHouseNumber) return { from: at, to };
 
   const firstName = tokens.findIndex(({ word }, position) => position > at && !LINKING_WORDS.has(word));
   return { from: at, to: firstName < 0 ? to : Math.min(to, firstName + 1), openEnded: true };

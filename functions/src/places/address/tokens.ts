@@ -19,6 +19,8 @@ const MIN_POSTCODE_DIGITS = 4;
 
 const PART_BREAK = /[,;|()\n\r，、،]|\s[-–—]\s/;
 const HYPHEN_IN_NUMBER = /(?<=\d)[-‐−ー](?=\d{3})/g;
+/** As in Greece, Sweden and Czechia: "847 02". */
+const SPACE_IN_POSTCODE = /(?<=\b\d{3}) (?=\d\d\b)/g;
 /** British addresses seldom name the country, and most of their towns have namesakes overseas. */
 const BRITISH_POSTCODE = /\b[A-Z]{1,2}\d[A-Z\d]? ?\d[A-Z]{2}\b/gi;
 const CALLE_ABBREVIATION = /\bc\/(?!o\b)/gi;
@@ -44,6 +46,7 @@ export const tokenize = (address: string): Token[] =>
     .normalize('NFKC')
     .slice(0, MAX_ADDRESS_LENGTH)
     .replace(HYPHEN_IN_NUMBER, '')
+    .replace(SPACE_IN_POSTCODE, '')
     .replace(BRITISH_POSTCODE, '$& GB,')
     .replace(CALLE_ABBREVIATION, 'calle ')
     .replace(UNSPACED_CHARACTER, '_$&_')
