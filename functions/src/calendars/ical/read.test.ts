@@ -47,6 +47,14 @@ const events = {
   'in UTC': ['DTSTART:20270701T233000Z|DURATION:PT1H', '07-02/07-03'],
   'an undefined zone': ['DTSTART;TZID=Asia/Tokyo:20270302T080000', '03-01/03-02'],
   'a Windows zone': ['DTSTART;TZID="Tokyo Standard Time":20270302T080000', '03-01/03-02'],
+  'a Windows zone that Almaty left': [
+    'DTSTART;TZID=Central Asia Standard Time:20270302T053000',
+    '03-01/03-02',
+  ],
+  'a Windows zone that Chihuahua left': [
+    'DTSTART;TZID=Mountain Standard Time (Mexico):20270301T173000',
+    '03-02/03-03',
+  ],
   'a prefixed zone': ['DTSTART;TZID=/example.org/1/Asia/Tokyo:20270302T080000', '03-01/03-02'],
   COUNT: [`${STAY}|RRULE:FREQ=WEEKLY;COUNT=2`, '03-01/03-04 03-08/03-11'],
   'a last weekday': [
