@@ -13,7 +13,8 @@ import {
   signInWithEmailAndPassword,
 } from 'firebase/auth';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { HOUR, MINUTE } from '@domain/dates';
+import { DAY, HOUR, MINUTE } from '@domain/dates';
+import { counterOf } from '@server/core/rateLimit';
 import { dispatch } from '@server/dispatch';
 import { connect } from '../../dev/servers/connect';
 import { openStage, outcomesOf, refused } from './scene';
@@ -44,6 +45,8 @@ const callWith = async ({ user }, operation, input = {}) =>
     { operation, input },
     { ip: 'phone', token: await world.ctx.auth.verifyIdToken(await user.getIdToken()) },
   );
+const callFrom = (ip, operation, input) => dispatch(world.ctx, 'api', { operation, input }, { ip });
+const sendFrom = (ip) => callFrom(ip, 'sendSignInCode', { email });
 const askForCode = (typed = email) =>
   world.receiveCode(() => world.visitor.call('sendSignInCode', { email: typed }));
 const confirm = (answer) => world.visitor.call('confirmSignInCode', answer);
@@ -97,25 +100,40 @@ describe('a code', () => {
     expect(await confirm(owners)).toHaveProperty('token');
   });
 
-  test('is rationed for each asker, so that one stranger cannot shut the owner out', async () => {
-    const askFrom = (ip) =>
-      dispatch(world.ctx, 'api', { operation: 'sendSignInCode', input: { email } }, { ip });
-    for (let sent = 0; sent < 15; sent++) await askFrom('stranger');
-    await refused(askFrom('stranger'), 'rate_limited', { perHour: 15 });
-    await askFrom('owner');
-    world.advance(HOUR);
-    await askFrom('stranger');
-    expect(await world.sentTo(email)).toHaveLength(17);
+  test('is rationed for each asker, so that a stranger who asks all day does not shut the owner out', async () => {
+    for (const outcome of ['ok', 'ok', 'too_many_codes']) {
+      for (let asked = 0; asked < 15; asked++)
+        expect(await outcomesOf([sendFrom('stranger')])).toEqual([outcome]);
+      await refused(sendFrom('stranger'), 'rate_limited', { perHour: 15 });
+      world.advance(HOUR);
+    }
+    expect(await world.sentTo(email)).toHaveLength(30);
+    expect(await confirm(await askForCode())).toHaveProperty('token');
   });
 
-  test('is rationed by the day for an address, whoever asks', async () => {
-    const askFrom = (ip) =>
-      dispatch(world.ctx, 'api', { operation: 'sendSignInCode', input: { email } }, { ip });
-    for (let sent = 0; sent < 60; sent++) await askFrom(`asker ${sent}`);
-    await refused(askFrom('one more'), 'too_many_codes', { perDay: 60 });
-    world.advance(24 * HOUR);
-    expect(await askFrom('one more')).toHaveProperty('challengeId');
+  test('may be guessed at 15 times a day by a stranger, which does not shut the owner out', async () => {
+    const guess = (answer) => callFrom('stranger', 'confirmSignInCode', answer);
+    const answers = [];
+    while (answers.length < 4) answers.push(await world.receiveCode(() => sendFrom('stranger')));
+    for (let tries = 0; tries < 15; tries++) await refused(guess(mistyped(answers[tries % 4])), 'code_wrong');
+    await refused(guess(answers[0]), 'too_many_codes', { perDay: 15 });
+    await refused(sendFrom('stranger'), 'too_many_codes', { perDay: 15 });
+    expect(await confirm(await askForCode())).toHaveProperty('token');
   });
+
+  test.each([
+    ['codes', 600],
+    ['wrong codes', 300],
+  ])(
+    'is rationed for an address by its %s, %i a day, however many askers there are',
+    async (what, perDay) => {
+      await counterOf(world.ctx, DAY, what, email).ref.set({ count: perDay - 1 });
+      await refused(confirm(mistyped(await askForCode())), 'code_wrong');
+      await refused(sendFrom('one more'), 'too_many_codes', { perDay });
+      world.advance(DAY);
+      expect(await sendFrom('one more')).toHaveProperty('challengeId');
+    },
+  );
 
   test('is answered alike with and without an account', async () => {
     const member = await world.member();

@@ -58,6 +58,12 @@ export async function endSessions(ctx: Context, uid: string): Promise<void> {
   await batch.commit();
 }
 
+/** `deleteUsers` would pass over a missing user by itself, but Firebase allows a project one such call a second. */
+export const deleteAuthUser = (ctx: Context, uid: string): Promise<void> =>
+  ctx.auth.deleteUser(uid).catch((error: { code?: string }) => {
+    if (error.code !== 'auth/user-not-found') throw error;
+  });
+
 export async function activeStaffIds(ctx: Context): Promise<string[]> {
   const { docs } = await ctx.store.access.where('staff', '==', true).get();
   return docs.filter((doc) => doc.data().status === 'active').map(({ id }) => id);

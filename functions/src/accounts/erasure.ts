@@ -9,7 +9,7 @@ import { pagesOf, sweep } from '../core/paging';
 import { removeListing } from '../listings/lifecycle';
 import { replaceProfilePhoto } from '../media/photos';
 import { releaseTickets } from '../support/tickets';
-import { endSessions } from './accounts';
+import { deleteAuthUser, endSessions } from './accounts';
 import { holdingsOf } from './personalData';
 
 // Leaves five of the promised 30 days for the job to fail and be put right.
@@ -36,7 +36,7 @@ export async function closeAccount(ctx: Context, uid: string): Promise<void> {
         await attempt('closing a booking', () => cancel(ctx, id, () => 'staff'));
     }
   }
-  await ctx.auth.deleteUsers([uid]);
+  await deleteAuthUser(ctx, uid);
 }
 
 /**

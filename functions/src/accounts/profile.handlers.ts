@@ -13,13 +13,16 @@ export const sendPhoneCode: Handler<'sendPhoneCode'> = async (ctx, { phone }, { 
   const { language } = await need(ctx.store.users.doc(uid));
   return sendChallenge(
     ctx,
-    { proves: parsed.number, userId: uid },
+    parsed.number,
+    { id: uid, userId: uid },
     { channel: 'sms', to: parsed.number, language },
   );
 };
 
 export const confirmPhoneCode: Handler<'confirmPhoneCode'> = async (ctx, answer, { uid }) => {
-  await ctx.store.users.doc(uid).update({ phone: await answerChallenge(ctx, answer, uid) });
+  await ctx.store.users
+    .doc(uid)
+    .update({ phone: await answerChallenge(ctx, answer, { id: uid, userId: uid }) });
 };
 
 export const removePhone: Handler<'removePhone'> = async (ctx, _, { uid }) => {

@@ -1,39 +1,30 @@
-import { DAY } from '@domain/dates';
 import { refuse } from '@domain/errors';
 import type { Handler } from '../core/callers';
 import { requireAdapter } from '../core/context';
-import { countUse, limitRate } from '../core/rateLimit';
 import { read } from '../core/store';
-import { accountIdOf, endSessions, startSession } from './accounts';
+import { accountIdOf, deleteAuthUser, endSessions, startSession } from './accounts';
 import { answerChallenge, sendChallenge } from './challenges';
-
-// An hour's allowance for one asker, so that a stranger cannot quickly use up an address's codes.
-const CODES_PER_ASKER = 15;
-// Each code brings five guesses, so this is what bounds a patient guesser's odds.
-const CODES_A_DAY = 60;
 
 export const sendSignInCode: Handler<'sendSignInCode'> = async (ctx, { email, language }, { ip }) => {
   requireAdapter(ctx, 'mail');
-  await limitRate(ctx, CODES_PER_ASKER, 'codes', email, ip);
-  if ((await countUse(ctx, DAY, 'codes', email)) > CODES_A_DAY)
-    refuse('too_many_codes', { perDay: CODES_A_DAY });
   // The same two reads with or without an account, so that the time taken does not tell.
   const user = await read(ctx.store.users.doc((await accountIdOf(ctx, email)) ?? 'nobody'));
   const phone = user?.settings.codesBySms ? user.phone : null;
   return sendChallenge(
     ctx,
-    { proves: email, userId: null },
+    email,
+    { id: ip, userId: null },
     { channel: phone ? 'sms' : 'mail', to: phone ?? email, language },
   );
 };
 
-export const confirmSignInCode: Handler<'confirmSignInCode'> = async (ctx, input) =>
-  startSession(ctx, await answerChallenge(ctx, input, null), input.language);
+export const confirmSignInCode: Handler<'confirmSignInCode'> = async (ctx, input, { ip }) =>
+  startSession(ctx, await answerChallenge(ctx, input, { id: ip, userId: null }), input.language);
 
 export const confirmSocialSignIn: Handler<'confirmSocialSignIn'> = async (ctx, { language }, { token }) => {
   if (token?.firebase.sign_in_provider !== 'google.com') refuse('social_refused');
   const [visitor] = (await ctx.auth.getUsers([{ uid: token.uid }])).users;
-  await ctx.auth.deleteUsers([token.uid]);
+  await deleteAuthUser(ctx, token.uid);
 
   // Google's own word for the address counts. The Auth user's address can be set by whoever made that user.
   const email = visitor?.providerData
