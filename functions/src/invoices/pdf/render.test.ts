@@ -93,6 +93,7 @@ test.each([
   'فاطمة بنت عبد الله',
   'דוד כהן',
   'प्रिया शर्मा',
+  'Sam 😀 Rivera',
   'Ren 佐藤 Дарья 김민준 สมชาย',
 ])('spells %s', async (name) => {
   expect((await read(billedTo(name))).text).toContain(`Billed to ${name} Date of issue`);
@@ -103,7 +104,7 @@ test('joins accents that were typed separately', async () => {
 });
 
 test('runs a Hebrew line from right to left, with its number and Latin word forwards', async () => {
-  const { leftOf } = await read(billedTo('הרצל 125 חיפה Acme'));
+  const { leftOf } = await read(billedTo('הרצל 🌈 125 חיפה Acme'));
   const positions = ['Acme', 'חיפה', '125', 'הרצל'].map(leftOf);
   expect(positions).toEqual(positions.toSorted((a, b) => a - b));
 });
@@ -121,8 +122,17 @@ test('draws the symbol of every currency', async () => {
   expect(pdf.numPages).toBeGreaterThan(1);
 });
 
-test('marks a letter that no font has, and keeps the rest', async () => {
-  expect((await read(billedTo('Sam 😀 Rivera'))).text).toContain(`Sam ${MISSING_GLYPH} Rivera`);
+test.each([
+  ['𝓢𝓪𝓶 Rivera', 'Sam Rivera'],
+  ['Sam ཀ Rivera', 'Sam [U+0F40] Rivera'],
+  ['Sam\u0F71', 'Sam[U+0F71]'],
+])('respells %s, which no font has', async (name, spelling) => {
+  expect((await read(billedTo(name))).text).toContain(`Billed to ${spelling} Date of issue`);
+});
+
+test('breaks Thai between its words', async () => {
+  const start = 'บริษัทการท่องเที่ยวแห่งประเทศไทยและบริการที่พักนานาชาติจำกัดมหาชนสำนักงาน';
+  expect((await read(billedTo(`${start}ใหญ่กรุงเทพ`))).text).toContain(`${start} ใหญ่กรุงเทพ`);
 });
 
 test('wraps long names and unbroken words inside the margins', async () => {
@@ -145,7 +155,9 @@ test('renders whatever a guest types as a name', async () => {
   const names = fc.oneof(...[...units, fc.oneof(...units)].map((unit) => fc.string({ unit })));
   await fc.assert(
     fc.asyncProperty(fc.array(names, { minLength: 8 }), async (lines) => {
-      expect((await read(billedTo(...lines))).text).toContain('Total paid');
+      const { text } = await read(billedTo(...lines));
+      expect(text).toContain('Total paid');
+      expect(text).not.toContain(MISSING_GLYPH);
     }),
     { seed: 1, numRuns: 15 },
   );

@@ -99,7 +99,7 @@ export async function renderInvoice(sheet: InvoiceSheet, fontsDir: string): Prom
   });
   pdf.info = { Title: sheet.title, CreationDate: sheet.issuedAt };
 
-  const page = new Typesetter(pdf, { fontsDir, language: sheet.language });
+  const page = new Typesetter(pdf, fontsDir);
   for (const writeSection of [writeHeader, writeDetails, writeCharges]) {
     writeSection(page, sheet);
     page.space(SECTION_GAP);

@@ -1,11 +1,9 @@
 import type { Font } from 'fontkit';
-import { isInRightToLeftScript, isRightToLeft } from './bidi';
+import { isInRightToLeftScript, type Letter } from './letters';
 
 /** Text in one font and one direction: a single letter with its accents, or several joined. */
-export interface Run {
-  text: string;
+export interface Run extends Omit<Letter, 'index'> {
   font: Font;
-  level: number;
 }
 
 interface Placement {
@@ -26,9 +24,9 @@ const asSource = (font: Font) => font as unknown as PDFKit.Mixins.PDFFontSource;
 const asFeatures = (switches: Record<string, boolean>) =>
   switches as unknown as PDFKit.Mixins.OpenTypeFeatures[];
 
-function shapingOf({ text, level }: Run): PDFKit.Mixins.TextOptions {
+function shapingOf({ text, isRightToLeft }: Run): PDFKit.Mixins.TextOptions {
   // Unless it is given features, pdfkit shapes word by word and lines the words up left to right.
-  if (isRightToLeft(level)) return { features: [] };
+  if (isRightToLeft) return { features: [] };
   return BUILT_FROM_PARTS.test(text) ? { features: asFeatures({ ccmp: false }) } : {};
 }
 

@@ -1,4 +1,4 @@
-import { fontChooser } from './faces';
+import { fontsFor } from './faces';
 import { breakIntoLines } from './lines';
 import { drawRun, widthOfRun, type Run } from './runs';
 
@@ -29,7 +29,7 @@ export class Typesetter {
 
   constructor(
     private readonly pdf: PDFKit.PDFDocument,
-    private readonly fonts: { fontsDir: string; language: string },
+    private readonly fontsDir: string,
   ) {
     this.y = pdf.page.margins.top;
   }
@@ -66,8 +66,8 @@ export class Typesetter {
   }
 
   private linesOf({ text, style, column }: Cell): Run[][] {
-    const fontFor = fontChooser(text, { ...this.fonts, bold: style.bold ?? false });
-    return breakIntoLines(text, fontFor, (runs) => this.widthOf(runs, style) <= column.width);
+    const fonts = fontsFor(text, this.fontsDir, style.bold ? 'bold' : 'regular');
+    return breakIntoLines(text, fonts, (runs) => this.widthOf(runs, style) <= column.width);
   }
 
   private widthOf(runs: Run[], { size }: TextStyle): number {
