@@ -9,7 +9,7 @@ import { sweepStrayPhotos } from './listings/drafts';
 import { absorbMessage, absorbReadMark } from './messages/unread';
 import { sweepNotices } from './notifications/deliver';
 import { remindOfArrivals } from './notifications/policy';
-import { reconcile } from './reconciliation/reconcile';
+import { reconcile, resumeReconciling } from './reconciliation/reconcile';
 import { sweepMarkers } from './search/upkeep';
 import { repeatAlerts } from './support/tickets';
 
@@ -35,6 +35,7 @@ export const jobs = {
   sweepStrayPhotos: { everyMinutes: DAILY, run: sweepStrayPhotos },
   eraseDeletedAccounts: { everyMinutes: 60, run: eraseDeletedAccounts },
   reconcile: { everyMinutes: DAILY, run: reconcile },
+  resumeReconciling: { everyMinutes: 30, run: resumeReconciling },
 } satisfies Record<string, Job>;
 
 interface Trigger {

@@ -1,6 +1,6 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { expect, test } from 'vitest';
-import { DAY } from '@domain/dates';
+import { DAY, MINUTE } from '@domain/dates';
 import { jobs } from '@server/background';
 import { alterPayments, unreachable } from './props';
 import { openSample } from './sample/open';
@@ -129,4 +129,46 @@ test('a record that cannot be checked hides no other, and staff see what the dai
     'payments not_checked past',
     'payments payment_differs upcoming',
   ]);
+});
+
+test('a round that is too long for one run is carried on, and reports each finding once when it is whole', async () => {
+  const sample = await openSettled();
+  const { world, agent } = sample;
+  const batch = world.ctx.db.batch();
+  for (let number = 100; number < 450; number++)
+    batch.set(world.ctx.store.users.doc(`u${number}`), {
+      id: `u${number}`,
+      pointsBalance: Number([100, 449].includes(number)),
+    });
+  await batch.commit();
+  await remove(sample, `listings/${sample.ids.listing}`);
+  await paymentsOf(sample).authorize({
+    key: 'stray',
+    amount: 1,
+    currency: 'EUR',
+    token: 'test-ok',
+    descriptor: '',
+  });
+  alterPayments(world, ({ list }) => ({
+    list: async (cursor) => (cursor ? list(null) : { records: [], next: 'second' }),
+  }));
+
+  // With this clock a run is out of time after one page of each invariant.
+  const now = () => (world.advance(20 * MINUTE), world.ctx.now());
+  async function runBriefly(job) {
+    await job.run({ ...world.ctx, now });
+    return (await agent.call('getReconciliation')).latest;
+  }
+  const { latest: before } = await agent.call('getReconciliation');
+  expect(await runBriefly(jobs.reconcile)).toEqual(before);
+  expect(await runBriefly(jobs.reconcile)).toEqual(before);
+  const whole = await runBriefly(jobs.resumeReconciling);
+  expect(inWords(sample, whole.findings)).toEqual([
+    'index index_stray listing',
+    'index public_copy_differs listing',
+    'payments charge_without_booking stray',
+    'points balance_differs u100',
+    'points balance_differs u449',
+  ]);
+  expect(await runBriefly(jobs.resumeReconciling)).toEqual(whole);
 });

@@ -1,4 +1,5 @@
 import type {
+  CollectionReference,
   DocumentData,
   DocumentReference,
   DocumentSnapshot,
@@ -143,4 +144,10 @@ export async function readAll<Docs extends readonly unknown[]>(
 ) {
   const snapshots = await snapshotsOf<Docs>(refs, tx);
   return snapshots.map((snapshot) => snapshot.data()) as { [K in keyof Docs]: Docs[K] | undefined };
+}
+
+/** Those of the documents that exist, each once. */
+export async function readExisting<T>(collection: CollectionReference<T>, ids: string[]): Promise<T[]> {
+  const found = await readAll([...new Set(ids)].map((id) => collection.doc(id)));
+  return found.filter((data) => data !== undefined);
 }

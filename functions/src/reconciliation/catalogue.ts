@@ -9,13 +9,13 @@ import { withReview } from '../reviews/reviews';
 import { entryOf } from '../search/entries';
 import { directoryRef, regionOf, regionsIn } from '../search/layout';
 import { readRegions } from '../search/reader';
-import { belongingTo, idsIn, unless, type Invariant, type Problem } from './invariant';
+import { belongingTo, idsIn, sortedPage, unless, type Invariant, type Problem } from './invariant';
 
 const ratingOf = (totals: Reputation) => pick(totals, 'ratingCounts', 'welcomeAnswers', 'welcomeYes');
 
 export const ratingsMatchReviews: Invariant = {
   name: 'ratings',
-  subjects: (ctx) => idsIn(ctx.store.hostListings),
+  subjects: idsIn('hostListings'),
   async check(ctx, ids) {
     const listings = await readAll(ids.map((id) => ctx.store.hostListings.doc(id)));
     const totals = new Map<string, Reputation>();
@@ -40,7 +40,7 @@ const indexedIn = (ctx: Context, region: string) => readRegions(ctx, (other) => 
 
 export const listingsAreIndexed: Invariant = {
   name: 'index',
-  subjects: (ctx) => idsIn(ctx.store.hostListings),
+  subjects: idsIn('hostListings'),
   async check(ctx, ids) {
     const { hostListings, listings, calendars, searchMarkers } = ctx.store;
     const [sources, copies, nights, markers] = await Promise.all([
@@ -77,12 +77,12 @@ export const listingsAreIndexed: Invariant = {
 /** Its subjects are written `region/listing`. */
 export const indexHasNoStrays: Invariant = {
   name: 'index',
-  async *subjects(ctx) {
-    for (const region of Object.keys(regionsIn(await read(directoryRef(ctx))))) {
-      yield* chunksOf(
-        (await indexedIn(ctx, region)).map(({ id }) => `${region}/${id}`),
-        1_000,
-      );
+  async *subjects(ctx, after) {
+    const [reached = ''] = after.split('/');
+    const regions = Object.keys(regionsIn(await read(directoryRef(ctx))));
+    for (const region of regions.filter((name) => name >= reached).sort()) {
+      const subjects = (await indexedIn(ctx, region)).map(({ id }) => `${region}/${id}`);
+      yield* chunksOf(subjects.filter((subject) => subject > after).sort(), 1_000).map(sortedPage);
     }
   },
   async check(ctx, subjects) {

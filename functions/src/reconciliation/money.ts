@@ -6,7 +6,7 @@ import { settle } from '@domain/money/refunds';
 import { holdsMoney, lookUpPayment } from '../bookings/processor';
 import { viaAdapter, type Context } from '../core/context';
 import { pagesOf } from '../core/paging';
-import { readAll, readQuery } from '../core/store';
+import { readAll, readExisting, readQuery } from '../core/store';
 import type { PaymentRecord } from '../ports/payments';
 import { belongingTo, idsIn, unless, type Invariant } from './invariant';
 
@@ -21,12 +21,9 @@ function agrees(booking: Booking, record: PaymentRecord | null): boolean {
   return record.status === booking.paymentStatus && record.refunded === settle(booking).refunded;
 }
 
-const bookingsAt = async (ctx: Context, ids: string[]): Promise<Booking[]> =>
-  (await readAll(ids.map((id) => ctx.store.bookings.doc(id)))).filter((booking) => booking !== undefined);
-
 export const bookingsMatchTheProcessor: Invariant = {
   name: 'payments',
-  subjects: (ctx) => idsIn(ctx.store.bookings),
+  subjects: idsIn('bookings'),
   async check(ctx, ids) {
     const judge = async (booking: Booking) => {
       // The two sides differ, rightly, while a call is owed. That is a fault only when it goes on.
@@ -41,19 +38,19 @@ export const bookingsMatchTheProcessor: Invariant = {
           (booking.status === 'requested') === (booking.paymentStatus === 'authorized'),
       });
     };
-    return (await pMap(await bookingsAt(ctx, ids), judge, { concurrency: 8 })).flat();
+    return (await pMap(await readExisting(ctx.store.bookings, ids), judge, { concurrency: 8 })).flat();
   },
 };
 
 export const chargesHaveBookings: Invariant = {
   name: 'payments',
-  async *subjects(ctx) {
+  async *subjects(ctx, after) {
     const list = (from: string | null) => viaAdapter(ctx, 'payments', (payments) => payments.list(from));
-    let cursor: string | null = null;
+    let cursor = after || null;
     do {
       const page = await list(cursor);
-      yield page.records.filter(holdsMoney).map(({ key }) => key);
       cursor = page.next;
+      yield { ids: page.records.filter(holdsMoney).map(({ key }) => key), next: cursor };
     } while (cursor);
   },
   async check(ctx, keys) {
@@ -68,7 +65,7 @@ export const chargesHaveBookings: Invariant = {
 
 export const holdsGetSettled: Invariant = {
   name: 'payments',
-  subjects: (ctx) => idsIn(ctx.store.holds),
+  subjects: idsIn('holds'),
   async check(ctx, ids) {
     const holds = await readAll(ids.map((id) => ctx.store.holds.doc(id)));
     const judge = async (id: string, index: number) => {
@@ -85,9 +82,9 @@ export const holdsGetSettled: Invariant = {
 /** The host's share comes from the payouts and the donation from its ledger, not from the booking that they follow. */
 export const everyUnitIsPlaced: Invariant = {
   name: 'split',
-  subjects: (ctx) => idsIn(ctx.store.bookings),
+  subjects: idsIn('bookings'),
   async check(ctx, ids) {
-    const bookings = await bookingsAt(ctx, ids);
+    const bookings = await readExisting(ctx.store.bookings, ids);
     const underWay = await readQuery(belongingTo(ctx.store.bookingEvents, 'bookingId', ids));
     const payouts = await readQuery(belongingTo(ctx.store.payouts, 'bookingId', ids));
     const settlements = await readAll(bookings.map(({ id }) => ctx.store.settlements.doc(id)));
@@ -116,7 +113,7 @@ export const everyUnitIsPlaced: Invariant = {
 
 export const balancesMatchLedgers: Invariant = {
   name: 'points',
-  subjects: (ctx) => idsIn(ctx.store.users),
+  subjects: idsIn('users'),
   async check(ctx, ids) {
     const users = await readAll(ids.map((id) => ctx.store.users.doc(id)));
     const sums = new Map<string, number>();

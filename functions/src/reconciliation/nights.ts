@@ -2,7 +2,7 @@ import { hasPassed } from '@domain/bookings/booking';
 import { overlaps } from '@domain/dates';
 import { FILE_SOURCE, type CalendarBlock } from '@domain/listings/calendar';
 import type { Context } from '../core/context';
-import { read, readAll } from '../core/store';
+import { read, readAll, readExisting } from '../core/store';
 import { idsIn, unless, type Invariant, type Problem } from './invariant';
 
 async function hasLiveReason(ctx: Context, { reason, bookingId, sourceId }: CalendarBlock): Promise<boolean> {
@@ -17,7 +17,7 @@ async function hasLiveReason(ctx: Context, { reason, bookingId, sourceId }: Cale
 
 export const calendarsAreSound: Invariant = {
   name: 'nights',
-  subjects: (ctx) => idsIn(ctx.store.calendars),
+  subjects: idsIn('calendars'),
   async check(ctx, ids) {
     const calendars = await readAll(ids.map((id) => ctx.store.calendars.doc(id)));
     const problems: Problem[] = [];
@@ -40,11 +40,9 @@ export const calendarsAreSound: Invariant = {
 
 export const bookingsHoldTheirNights: Invariant = {
   name: 'nights',
-  subjects: (ctx) => idsIn(ctx.store.bookings),
+  subjects: idsIn('bookings'),
   async check(ctx, ids) {
-    const bookings = (await readAll(ids.map((id) => ctx.store.bookings.doc(id)))).filter(
-      (booking) => booking !== undefined,
-    );
+    const bookings = await readExisting(ctx.store.bookings, ids);
     const live = bookings.filter(
       ({ status, endsAt }) => ['requested', 'confirmed'].includes(status) && !hasPassed(endsAt, ctx.now()),
     );

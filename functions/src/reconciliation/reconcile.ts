@@ -1,85 +1,35 @@
 import { write } from 'firebase-functions/logger';
-import type { Finding, Reconciliation } from '@domain/support/records';
-import { stamp, type Context } from '../core/context';
-import { attempt, logFailure } from '../core/failures';
-import { indexHasNoStrays, listingsAreIndexed, ratingsMatchReviews } from './catalogue';
-import type { Invariant, Problem } from './invariant';
-import {
-  balancesMatchLedgers,
-  bookingsMatchTheProcessor,
-  chargesHaveBookings,
-  everyUnitIsPlaced,
-  holdsGetSettled,
-} from './money';
-import { bookingsHoldTheirNights, calendarsAreSound } from './nights';
+import { later, MINUTE } from '@domain/dates';
+import type { Reconciliation } from '@domain/support/records';
+import type { Context } from '../core/context';
+import { read } from '../core/store';
+import { advance, newRound, type Round } from './round';
 
-const FINDINGS_KEPT = 200;
-// More than this is an outage and not a bad record, and waiting out each time-out would use up the job's time.
-const MOST_UNCHECKED = 10;
+// A job is ended after 30 minutes, and the page in hand may be a slow one.
+const TIME_FOR_A_RUN = 20 * MINUTE;
 
-const invariants = [
-  calendarsAreSound,
-  bookingsHoldTheirNights,
-  bookingsMatchTheProcessor,
-  chargesHaveBookings,
-  holdsGetSettled,
-  everyUnitIsPlaced,
-  balancesMatchLedgers,
-  ratingsMatchReviews,
-  listingsAreIndexed,
-  indexHasNoStrays,
-];
+/** Checks every promise that the stored data makes, however long that takes. */
+export const checkInvariants = (ctx: Context): Promise<Reconciliation> => advance(ctx, newRound(ctx));
 
-async function* findingsOf(ctx: Context, { name, subjects, check }: Invariant): AsyncGenerator<Finding> {
-  let unchecked = 0;
-  /** Halves a page that fails, so that a record that cannot be checked hides none of the others. */
-  async function checkAround(ids: string[]): Promise<Problem[]> {
-    const [first] = ids;
-    if (first === undefined) return [];
-    try {
-      return await check(ctx, ids);
-    } catch (error) {
-      const middle = Math.floor(ids.length / 2);
-      if (middle)
-        return [...(await checkAround(ids.slice(0, middle))), ...(await checkAround(ids.slice(middle)))];
-      unchecked += 1;
-      if (unchecked > MOST_UNCHECKED) throw error;
-      logFailure('checking a record', error);
-      return [{ subjectId: first, problem: 'not_checked' }];
-    }
-  }
-
-  for await (const ids of subjects(ctx)) {
-    const suspects = await checkAround(ids);
-    // People keep booking while this runs, so only what is still wrong at a second look is reported.
-    const confirmed = await checkAround([...new Set(suspects.map(({ subjectId }) => subjectId))].sort());
-    for (const problem of confirmed) yield { invariant: name, ...problem };
-  }
-}
-
-/** Checks every promise that the stored data makes. It changes nothing. */
-export async function checkInvariants(ctx: Context): Promise<Reconciliation> {
-  const result: Reconciliation = { ranAt: stamp(ctx), total: 0, findings: [] };
-  const note = (finding: Finding) => {
-    result.total += 1;
-    if (result.total <= FINDINGS_KEPT) result.findings.push(finding);
-  };
-  await Promise.all(
-    invariants.map(async (invariant) => {
-      const finished = await attempt('reconciling', async () => {
-        for await (const finding of findingsOf(ctx, invariant)) note(finding);
-      });
-      if (!finished) note({ invariant: invariant.name, subjectId: '', problem: 'not_checked' });
-    }),
-  );
-  return result;
-}
-
+/** Only ever a whole round, so that "nothing found" is never said of a part. */
 export const latestReconciliation = (ctx: Context) => ctx.store.reconciliations.doc('latest');
+const pausedRef = (ctx: Context) => ctx.store.reconciliations.doc('paused');
+const pausedRound = (ctx: Context) => read(pausedRef(ctx)) as Promise<Round | undefined>;
 
-export async function reconcile(ctx: Context) {
-  const result = await checkInvariants(ctx);
-  await latestReconciliation(ctx).set(result);
+async function run(ctx: Context, from: Round) {
+  const deadline = later(ctx.now(), TIME_FOR_A_RUN);
+  const round = await advance(ctx, from, () => ctx.now() >= deadline);
+  const { unfinished, ...result } = round;
+  if (Object.keys(unfinished).length) await pausedRef(ctx).set(round);
+  else await ctx.db.batch().set(latestReconciliation(ctx), result).delete(pausedRef(ctx)).commit();
   if (result.total) write({ severity: 'ERROR', message: 'The books do not agree', findings: result.total });
   return { findings: result.total };
+}
+
+/** A round that outlasts its day is carried on, or the last records would never be reached. */
+export const reconcile = async (ctx: Context) => run(ctx, (await pausedRound(ctx)) ?? newRound(ctx));
+
+export async function resumeReconciling(ctx: Context) {
+  const paused = await pausedRound(ctx);
+  return paused && run(ctx, paused);
 }
