@@ -192,6 +192,15 @@ describe('moderation', () => {
     expect(await scene.search()).toHaveLength(1);
   });
 
+  test('a request for a listing that was taken down can be declined, but not accepted and charged', async () => {
+    const vetted = await host.publish({ instantBook: false });
+    const request = await guest.book(vetted, june(20, 22));
+    await agent.call('setTakenDown', { listingId: vetted, takenDown: true, reason });
+    await refused(host.call('answerRequest', { bookingId: request.id, accept: true }), 'listing_taken_down');
+    await host.call('answerRequest', { bookingId: request.id, accept: false });
+    expect((await scene.chargeOf(request)).status).toBe('voided');
+  });
+
   test('a suspension acts at once, on hosts and on agents', async () => {
     const suspend = ({ uid }) => agent.call('setSuspended', { userId: uid, suspended: true, reason });
     await refused(suspend(agent), 'forbidden');

@@ -28,12 +28,15 @@ export const cancelBooking: Handler<'cancelBooking'> = async (ctx, { bookingId, 
 };
 
 export const answerRequest: Handler<'answerRequest'> = async (ctx, { bookingId, accept }, { uid }) => {
+  const { listingId } = await need(ctx.store.bookings.doc(bookingId));
+  const listing = await read(ctx.store.hostListings.doc(listingId));
   const booking = await changeAndSettle(ctx, bookingId, (current) => {
     if (current.hostId !== uid) refuse('not_found');
     // The clock decides, whether or not the expiry job has run yet.
     if (hasLapsed(current, ctx.now())) return applyMove(current, 'expired', ctx.now());
     if (current.status === 'expired') return current;
     if (current.status !== 'requested' || (!accept && isBeingAccepted(current))) refuse('already_answered');
+    if (accept && listing?.takenDown && !isBeingAccepted(current)) refuse('listing_taken_down');
     return accept ? owingPayment(current, ctx.now()) : applyMove(current, 'declined', ctx.now());
   });
   return booking.status === 'expired' ? refuse('request_expired') : { booking: copyFor(booking, uid) };

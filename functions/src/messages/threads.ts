@@ -1,4 +1,4 @@
-import { Timestamp } from 'firebase-admin/firestore';
+import { Timestamp, type FieldValue } from 'firebase-admin/firestore';
 import { ERASED } from '@domain/accounts/user';
 import type { Booking } from '@domain/bookings/booking';
 import { refuse } from '@domain/errors';
@@ -69,8 +69,10 @@ export async function openToStaff(ctx: Context, threadId: string): Promise<void>
   await ctx.store.staffThreads.doc(threadId).set({ memberIds });
 }
 
-export const postOnce = (ctx: Context, message: StoredMessage) =>
-  unlessExists(messagesOf(ctx.store, message.threadId).doc(message.id).create(message));
+export const postOnce = (
+  ctx: Context,
+  message: Omit<Message, 'sentAt'> & { sentAt: Timestamp | FieldValue },
+) => unlessExists(messagesOf(ctx.store, message.threadId).doc(message.id).create(message));
 
 export async function postBookingEvent(
   ctx: Context,

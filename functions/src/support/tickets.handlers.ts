@@ -1,4 +1,4 @@
-import { Timestamp } from 'firebase-admin/firestore';
+import { FieldValue } from 'firebase-admin/firestore';
 import { refuse } from '@domain/errors';
 import { SUPPORT } from '@domain/messages/thread';
 import { activeStaffIds, usersById } from '../accounts/accounts';
@@ -73,7 +73,7 @@ export const writeToMember: Handler<'writeToMember'> = async (
     threadId: ticketId,
     senderId: SUPPORT,
     body,
-    sentAt: Timestamp.now(),
+    sentAt: FieldValue.serverTimestamp(),
   });
   return { ticketId };
 };
