@@ -5,7 +5,7 @@ import { completeStays, expireRequests } from './bookings/jobs';
 import { sweepPayments } from './bookings/payments';
 import { refreshFeeds } from './calendars/imports';
 import type { Context } from './core/context';
-import { sweepStrayPhotos } from './listings/drafts';
+import { sweepStrayPhotos } from './listings/unusedPhotos';
 import { absorbMessage, absorbReadMark } from './messages/unread';
 import { sweepNotices } from './notifications/deliver';
 import { remindOfArrivals } from './notifications/policy';

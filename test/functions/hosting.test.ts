@@ -3,6 +3,9 @@ import { afterEach, beforeEach, describe, expect, test } from 'vitest';
 import { distanceKm } from '@domain/geo';
 import { MEGABYTE } from '@domain/limits';
 import { centreOf } from '@domain/listings/listing';
+import { replaceProfilePhoto } from '@server/media/photos';
+import { callAs } from '../../dev/actors';
+import { runWithFault } from '../resilience/faults/inject';
 import { berlinDraft, samplePhoto } from '../support/world';
 import { june, juneNights, openScene, refused } from './scene';
 
@@ -201,6 +204,31 @@ describe('photos', () => {
     expect(await scene.all('photoBytes')).toHaveLength(3);
   });
 
+  test('are erased when they leave a draft weeks later and the app never says so', async () => {
+    const [{ photos }, extra] = [await shown(), await upload(await samplePhoto())];
+    await host.edit(listingId, { photos: [...photos, extra] });
+    await scene.skipTo('2027-06-20T00:00:00Z');
+    expect(await scene.all('photos')).toHaveLength(2);
+    await host.edit(listingId, { photos });
+    await scene.skipTo('2027-06-28T00:00:00Z');
+    expect(await scene.all('photos')).toMatchObject([{ id: photos[0] }]);
+  });
+
+  test.each(['publishListing', 'setListingStatus'])(
+    'are erased even if %s stops right after its change',
+    async (name) => {
+      const [old] = (await shown()).photos;
+      await host.edit(listingId, { photos: [await upload(await samplePhoto())] });
+      // The first write is the rate limit's.
+      await runWithFault(scene.ctx, { kind: 'crash', step: 'write', after: 1 }, (ctx) =>
+        callAs(ctx, host.uid, name, { listingId, status: 'removed' }),
+      );
+      expect((await scene.download(`/photos/${old}/card`)).isPublic).toBe(false);
+      await scene.runJobs();
+      await refused(scene.download(`/photos/${old}/card`), 'not_found');
+    },
+  );
+
   test("of someone else's listing can be neither published, copied nor discarded", async () => {
     const [other, { photos }] = [await scene.member(), await shown()];
     const theirs = { listingId: await other.draft({ photos }) };
@@ -225,6 +253,9 @@ describe('photos', () => {
     const [first, second] = [await choose(), await choose()];
     await refused(scene.download(first), 'not_found');
     expect((await scene.download(second)).isPublic).toBe(false);
+    // As when the slower of two simultaneous uploads finishes.
+    await replaceProfilePhoto(scene.ctx, guest.uid, first.split('/')[2]);
+    expect((await scene.download(second)).type).toBe('image/webp');
     await guest.call('removeProfilePhoto');
     await refused(scene.download(second), 'not_found');
   });

@@ -19,6 +19,9 @@ export interface Calendar {
   exportToken: string | null;
 }
 
+export const feedsOf = (ctx: Context, listingId: string) =>
+  ctx.store.calendarFeeds.where('listingId', '==', listingId);
+
 /** Call `refreshIndex` once the transaction is through. */
 export function writeBlocks(ctx: Context, tx: Transaction, listingId: string, blocks: CalendarBlock[]): void {
   const oldest = plusDays(todayIn('UTC', ctx.now()), -PAST_DAYS_KEPT);

@@ -9,12 +9,9 @@ import { stamp, type Context } from '../core/context';
 import { derivedId, randomId } from '../core/ids';
 import { need, readAll, readQuery } from '../core/store';
 import { ownDraft } from '../listings/drafts';
-import { changeBlocks, horizonOf } from './calendar';
+import { changeBlocks, feedsOf, horizonOf } from './calendar';
 import { calendarPath } from './exportFile';
 import { nightsInFeed, nightsInFile } from './imports';
-
-const feedsOf = (ctx: Context, listingId: string) =>
-  ctx.store.calendarFeeds.where('listingId', '==', listingId);
 
 async function guestNamesIn(ctx: Context, booked: CalendarBlock[], month: string) {
   const shown = booked.filter(

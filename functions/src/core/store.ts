@@ -147,7 +147,14 @@ export async function readAll<Docs extends readonly unknown[]>(
 }
 
 /** Those of the documents that exist, each once. */
-export async function readExisting<T>(collection: CollectionReference<T>, ids: string[]): Promise<T[]> {
-  const found = await readAll([...new Set(ids)].map((id) => collection.doc(id)));
+export async function readExisting<T>(
+  collection: CollectionReference<T>,
+  ids: string[],
+  tx?: Transaction,
+): Promise<T[]> {
+  const found = await readAll(
+    [...new Set(ids)].map((id) => collection.doc(id)),
+    tx,
+  );
   return found.filter((data) => data !== undefined);
 }

@@ -4,10 +4,11 @@ import type { ListingRow } from '@domain/operations/hosting';
 import type { Handler } from '../core/callers';
 import { pageOf } from '../core/paging';
 import { read, readAll } from '../core/store';
-import { createDraft, eraseUnusedPhotos, newListingId, ownDraft } from './drafts';
+import { createDraft, newListingId, ownDraft } from './drafts';
 import { changeListing, removeListing } from './lifecycle';
 import { areaFor, checkCountry } from './location';
 import { publish } from './publish';
+import { eraseUnusedPhotos } from './unusedPhotos';
 
 export const startListing: Handler<'startListing'> = async (ctx, _, { uid }) => {
   const listingId = newListingId(ctx);

@@ -1,11 +1,13 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import type { HostListing } from '@domain/listings/listing';
 import { publicCopy } from '@domain/listings/publicCopy';
-import { changeBlocks } from '../calendars/calendar';
+import { feedsOf, writeBlocks } from '../calendars/calendar';
 import type { Context } from '../core/context';
-import { read, readQuery } from '../core/store';
+import { attempt } from '../core/failures';
+import { need, read, readQuery } from '../core/store';
 import { erasePhotos } from '../media/photos';
 import { markStale, refreshIndex } from '../search/upkeep';
+import { photosOf, retirePhotos } from './unusedPhotos';
 
 /** The one way a listing is written: with its public copy, and a note for the index. Call `refreshIndex` after. */
 export function writeListing(
@@ -36,26 +38,30 @@ export async function changeListing(
   return found;
 }
 
-/** The calendar stays, and so do bookings, which carry their own copy of the listing and its address. */
+/**
+ * The calendar stays, and so do bookings, which carry their own copy of the listing and its address. It is one
+ * transaction, or a publish could come between and leave a live listing with no draft to reach it by.
+ */
 export async function removeListing(ctx: Context, id: string): Promise<void> {
-  await changeListing(ctx, id, () => ({
-    status: 'removed',
-    address: '',
-    arrivalNotes: '',
-    lat: 0,
-    lng: 0,
-    photos: [],
-  }));
-  const photos = await readQuery(ctx.store.photos.where('listingId', '==', id));
-  await erasePhotos(
-    ctx,
-    photos.map((photo) => photo.id),
-  );
+  const { hostListings, drafts, calendars } = ctx.store;
+  const photoIds = await ctx.db.runTransaction(async (tx) => {
+    const listing = await read(hostListings.doc(id), tx);
+    const { blocks } = await need(calendars.doc(id), tx);
+    const feeds = await tx.get(feedsOf(ctx, id));
+    const photos = await readQuery(photosOf(ctx, id), tx);
 
-  await changeBlocks(ctx, id, async (blocks, tx) => {
-    const feeds = await tx.get(ctx.store.calendarFeeds.where('listingId', '==', id));
+    const blanks = { address: '', arrivalNotes: '', lat: 0, lng: 0, photos: [] };
+    if (listing) writeListing(ctx, tx, listing, { ...listing, ...blanks, status: 'removed' });
     for (const feed of feeds.docs) tx.delete(feed.ref);
-    tx.delete(ctx.store.drafts.doc(id)).update(ctx.store.calendars.doc(id), { exportToken: null });
-    return blocks.filter((block) => !block.sourceId);
+    tx.delete(drafts.doc(id)).update(calendars.doc(id), { exportToken: null });
+    writeBlocks(
+      ctx,
+      tx,
+      id,
+      blocks.filter((block) => !block.sourceId),
+    );
+    return retirePhotos(ctx, tx, photos);
   });
+  await refreshIndex(ctx, id);
+  await attempt('erasing photos', () => erasePhotos(ctx, photoIds));
 }

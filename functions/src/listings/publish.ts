@@ -4,11 +4,13 @@ import { NO_REPUTATION } from '@domain/listings/listing';
 import { draftSchema } from '@domain/operations/hosting';
 import { admit, type Member } from '../core/callers';
 import { stamp, type Context } from '../core/context';
-import { readAll } from '../core/store';
+import { attempt } from '../core/failures';
+import { readAll, readExisting } from '../core/store';
 import { refreshIndex } from '../search/upkeep';
-import { eraseUnusedPhotos, ownDraft } from './drafts';
+import { ownDraft } from './drafts';
 import { writeListing } from './lifecycle';
 import { areaFor, checkCountry, timeZoneAt } from './location';
+import { eraseUnusedPhotos, retirePhotos } from './unusedPhotos';
 
 function tidied(typed: Draft): Draft {
   const { data, error } = draftSchema.safeParse(typed);
@@ -31,6 +33,11 @@ export async function publish(
     );
     const pictures = await readAll(
       draft.photos.map((photoId) => photos.doc(photoId)),
+      tx,
+    );
+    const dropped = await readExisting(
+      photos,
+      before?.photos.filter((photoId) => !draft.photos.includes(photoId)) ?? [],
       tx,
     );
     admit(standing, epoch);
@@ -58,8 +65,12 @@ export async function publish(
     for (const photo of pictures)
       if (photo && !photo.isPublic) tx.update(photos.doc(photo.id), { isPublic: true, checkAt: null });
     if (!host?.pledgedAt) tx.update(users.doc(uid), { isHost: true, pledgedAt: stamp(ctx) });
-    return before?.photos.filter((photoId) => !draft.photos.includes(photoId)) ?? [];
+    return retirePhotos(
+      ctx,
+      tx,
+      dropped.filter((photo) => photo.listingId === id),
+    );
   });
   await refreshIndex(ctx, id);
-  if (formerPhotos.length) await eraseUnusedPhotos(ctx, id, formerPhotos);
+  if (formerPhotos.length) await attempt('erasing photos', () => eraseUnusedPhotos(ctx, id, formerPhotos));
 }

@@ -17,7 +17,7 @@ export interface Photo {
   listingId: string | null;
   hash: string;
   isPublic: boolean;
-  /** When to see whether an upload ever made it into its draft. */
+  /** When to see whether its listing still shows it. */
   checkAt: Instant | null;
 }
 
@@ -69,25 +69,30 @@ export async function copyPhoto(ctx: Context, id: string, placement: Placement):
   return [(await saveEncoded(ctx, { hash: photo.hash, sizes: { small, card, full } }, placement)).id];
 }
 
+const partsOf = (ctx: Context, id: string) => [
+  ctx.store.photos.doc(id),
+  ...sizeNames.map((size) => bytesRef(ctx, id, size)),
+];
+
 export async function erasePhotos(ctx: Context, ids: string[]): Promise<void> {
   const erase = (id: string) =>
-    sizeNames
-      .reduce(
-        (batch, size) => batch.delete(bytesRef(ctx, id, size)),
-        ctx.db.batch().delete(ctx.store.photos.doc(id)),
-      )
+    partsOf(ctx, id)
+      .reduce((batch, ref) => batch.delete(ref), ctx.db.batch())
       .commit();
   await pMap(ids, erase, { concurrency: 8 });
 }
 
-export async function replaceProfilePhoto(ctx: Context, uid: string, photoId: string | null): Promise<void> {
-  await ctx.store.users.doc(uid).update({ photoUrl: photoId && photoPath(photoId, 'small') });
-  const all = await readQuery(ctx.store.photos.where('ownerId', '==', uid).where('listingId', '==', null));
-  await erasePhotos(
-    ctx,
-    all.map(({ id }) => id).filter((id) => id !== photoId),
-  );
-}
+/** Of two uploads at once, the first to get here erases the other, which then changes nothing. */
+export const replaceProfilePhoto = (ctx: Context, uid: string, photoId: string | null): Promise<void> =>
+  ctx.db.runTransaction(async (tx) => {
+    const all = await readQuery(
+      ctx.store.photos.where('ownerId', '==', uid).where('listingId', '==', null),
+      tx,
+    );
+    if (photoId && !all.some(({ id }) => id === photoId)) return;
+    tx.update(ctx.store.users.doc(uid), { photoUrl: photoId && photoPath(photoId, 'small') });
+    for (const ref of all.flatMap(({ id }) => (id === photoId ? [] : partsOf(ctx, id)))) tx.delete(ref);
+  });
 
 export const photoFile: FileRoute = async (ctx, { ids: [id = '', size = ''] }) => {
   const [photo, file] = await readAll([ctx.store.photos.doc(id), bytesRef(ctx, id, size)]);
