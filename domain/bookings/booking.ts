@@ -69,6 +69,9 @@ export const isBeingAccepted = (booking: Booking): boolean =>
 export const hasPassed = (deadline: Instant | null, now: Date): boolean =>
   deadline !== null && deadline <= now.toISOString();
 
+export const hasLapsed = (booking: Booking, now: Date): boolean =>
+  booking.status === 'requested' && !isBeingAccepted(booking) && hasPassed(booking.requestExpiresAt, now);
+
 /** What completing the stay earns. One that was refunded in full earns nothing. */
 export const awardFor = (booking: Booking) =>
   pointsEarned(refundable(booking) > 0 ? booking.subtotal : 0, booking.currency, booking.stay.kind);

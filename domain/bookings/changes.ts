@@ -11,6 +11,9 @@ import {
   type MoveName,
 } from './lifecycle';
 
+/** The id of the refund that cancelling makes. */
+export const CANCELLATION_REFUND = 'cancellation';
+
 const withEvent = (booking: Booking, type: BookingEventType, now: Date): Booking => ({
   ...booking,
   timeline: [...booking.timeline, { type, at: now.toISOString() }],
@@ -51,7 +54,7 @@ const refundFor = (booking: Booking, move: MoveName, now: Date): RefundSplit =>
   isLate(booking, move, now) ? lateRefund(booking) : fullRefund(booking);
 
 function withCancellationRefund(booking: Booking, move: MoveName, now: Date): Booking {
-  const refunded = withRefund(booking, 'cancellation', refundFor(booking, move, now), now);
+  const refunded = withRefund(booking, CANCELLATION_REFUND, refundFor(booking, move, now), now);
   if (move === 'staff_cancelled' || isLate(booking, move, now)) return refunded;
   // Otherwise an earlier refund at the platform's cost would leave the host paid for a stay that owes them nothing.
   return { ...refunded, refunds: fundedByHost(refunded, refunded.refunds) };

@@ -45,6 +45,9 @@ export const cancellingMove = (status: BookingStatus, actor: Actor): MoveName | 
     (name) => moves[name].to === 'cancelled' && moves[name].by === actor && canMove(status, name),
   );
 
+/** Those of a booking that may still lead to a stay. */
+export const liveStatuses: readonly BookingStatus[] = ['requested', 'confirmed'];
+
 export const tripGroups = {
   upcoming: ['confirmed'],
   pending: ['requested'],

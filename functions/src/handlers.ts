@@ -18,6 +18,7 @@ import * as catalogue from './support/catalogue.handlers';
 import * as desk from './support/desk.handlers';
 import * as finance from './support/finance.handlers';
 import * as moderation from './support/moderation.handlers';
+import * as reports from './support/reports.handlers';
 import * as tickets from './support/tickets.handlers';
 
 export const handlers: { [Name in OperationName]: Handler<Name> } = {
@@ -37,6 +38,7 @@ export const handlers: { [Name in OperationName]: Handler<Name> } = {
   ...messages,
   ...tickets,
   ...desk,
+  ...reports,
   ...moderation,
   ...finance,
   ...catalogue,

@@ -1,9 +1,9 @@
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
-import { defaultSettings, type Language, type Person, type User } from '@domain/accounts/user';
+import { defaultSettings, type Language } from '@domain/accounts/user';
 import { admit } from '../core/callers';
 import { stamp, type Context } from '../core/context';
 import { derivedId, randomId } from '../core/ids';
-import { need, read, readAll } from '../core/store';
+import { need, read } from '../core/store';
 
 export const addressRef = (ctx: Context, email: string) => ctx.store.signInAddresses.doc(derivedId(email));
 
@@ -67,19 +67,4 @@ export const deleteAuthUser = (ctx: Context, uid: string): Promise<void> =>
 export async function activeStaffIds(ctx: Context): Promise<string[]> {
   const { docs } = await ctx.store.access.where('staff', '==', true).get();
   return docs.filter((doc) => doc.data().status === 'active').map(({ id }) => id);
-}
-
-export type Acquaintance = 'nothing' | 'name' | 'all';
-
-export function personOf(user: User | undefined, known: Acquaintance): Person {
-  if (!user || user.deletionRequestedAt || known === 'nothing')
-    return { name: '', pronouns: '', photoUrl: null };
-  const { displayName: name, pronouns, photoUrl } = user;
-  return known === 'all' ? { name, pronouns, photoUrl } : { name, pronouns: '', photoUrl: null };
-}
-
-/** Names are looked up on every read and never copied, so a former name is gone the moment it is changed. */
-export async function usersById(ctx: Context, ids: string[]): Promise<Map<string, User>> {
-  const users = await readAll([...new Set(ids)].map((id) => ctx.store.users.doc(id)));
-  return new Map(users.filter((user) => user !== undefined).map((user) => [user.id, user]));
 }

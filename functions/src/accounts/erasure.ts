@@ -1,5 +1,6 @@
 import type { User } from '@domain/accounts/user';
 import { hasPassed } from '@domain/bookings/booking';
+import { liveStatuses } from '@domain/bookings/lifecycle';
 import { DAY, later } from '@domain/dates';
 import { cancel } from '../bookings/cancel';
 import { bookingsOf, roles } from '../bookings/queries';
@@ -27,7 +28,7 @@ export async function closeAccount(ctx: Context, uid: string): Promise<void> {
     for (const { id } of drafts) await removeListing(ctx, id);
   }
   for (const role of roles) {
-    for await (const page of pagesOf(bookingsOf(ctx, role, uid, ['requested', 'confirmed']))) {
+    for await (const page of pagesOf(bookingsOf(ctx, role, uid, liveStatuses))) {
       const unfinished = page
         .map((doc) => doc.data())
         .filter(({ status, endsAt }) => status === 'requested' || !hasPassed(endsAt, ctx.now()));
@@ -45,7 +46,7 @@ export async function closeAccount(ctx: Context, uid: string): Promise<void> {
  */
 async function hasLooseEnds(ctx: Context, user: User): Promise<boolean> {
   const underWay = [
-    ...roles.map((role) => bookingsOf(ctx, role, user.id, ['requested', 'confirmed'])),
+    ...roles.map((role) => bookingsOf(ctx, role, user.id, liveStatuses)),
     ctx.store.bookingEvents.where('memberIds', 'array-contains', user.id),
     ...roles.map((role) => ctx.store.holds.where(`booking.${role}Id`, '==', user.id)),
     unpaidPayouts(ctx, user.id),

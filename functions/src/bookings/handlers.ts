@@ -1,20 +1,19 @@
 import { FieldPath, FieldValue } from 'firebase-admin/firestore';
-import { addressState, isBeingAccepted } from '@domain/bookings/booking';
-import { applyMove, owingPayment } from '@domain/bookings/changes';
+import { addressState, hasLapsed, isBeingAccepted } from '@domain/bookings/booking';
+import { applyMove, CANCELLATION_REFUND, owingPayment } from '@domain/bookings/changes';
 import { rangeOf } from '@domain/bookings/stayRules';
 import { refuse } from '@domain/errors';
 import { NEUTRAL_DESCRIPTOR } from '@domain/money/quote';
-import { personOf, usersById } from '../accounts/accounts';
+import { personOf, usersById } from '../accounts/people';
 import type { Handler } from '../core/callers';
 import { stamp } from '../core/context';
 import { derivedId } from '../core/ids';
 import { need, read } from '../core/store';
 import { cancel } from './cancel';
 import { checkOut } from './checkout';
-import { hasLapsed } from './jobs';
 import { changeAndSettle } from './payments';
 import { pageOfGroup } from './queries';
-import { acquaintanceIn, arrivalFor, copyFor, ownTrip, roleIn } from './views';
+import { acquaintanceIn, arrivalFor, copyFor, ownBooking, ownTrip, roleIn } from './views';
 
 export const bookStay: Handler<'bookStay'> = async (ctx, order, guest) => ({
   booking: await checkOut(ctx, order, guest),
@@ -24,7 +23,8 @@ export const cancelBooking: Handler<'cancelBooking'> = async (ctx, { bookingId, 
   const cancelled = await cancel(ctx, bookingId, (booking) => roleIn(booking, uid), terms);
   if (cancelled.booking.guestId === uid) return cancelled;
   const booking = copyFor(cancelled.booking, uid);
-  return { booking, refund: { amount: booking.refunds.at(-1)?.amount ?? 0, points: 0 } };
+  const refund = booking.refunds.find(({ id }) => id === CANCELLATION_REFUND);
+  return { booking, refund: { amount: refund?.amount ?? 0, points: 0 } };
 };
 
 export const answerRequest: Handler<'answerRequest'> = async (ctx, { bookingId, accept }, { uid }) => {
@@ -66,8 +66,7 @@ export const listHostedStays: Handler<'listHostedStays'> = async (ctx, { group, 
 };
 
 export const getBooking: Handler<'getBooking'> = async (ctx, { bookingId }, { uid }) => {
-  const booking = await need(ctx.store.bookings.doc(bookingId));
-  const role = roleIn(booking, uid);
+  const { booking, role } = await ownBooking(ctx, bookingId, uid);
   const [other, arrival] = await Promise.all([
     read(ctx.store.users.doc(role === 'guest' ? booking.hostId : booking.guestId)),
     role === 'guest' && addressState(booking, ctx.now()) === 'shown' ? arrivalFor(ctx, booking) : null,
@@ -82,10 +81,10 @@ export const getBooking: Handler<'getBooking'> = async (ctx, { bookingId }, { ui
 };
 
 export const getTripEvent: Handler<'getTripEvent'> = async (ctx, { bookingId }, { uid }) => {
-  const booking = await need(ctx.store.bookings.doc(bookingId));
+  const { booking, role } = await ownBooking(ctx, bookingId, uid);
   // Each party's event has its own id, so that a calendar service cannot tell that the two belong together.
   const event = {
-    uid: derivedId('trip event', bookingId, roleIn(booking, uid)),
+    uid: derivedId('trip event', bookingId, role),
     range: rangeOf(booking),
     summary: NEUTRAL_DESCRIPTOR,
   };

@@ -1,12 +1,9 @@
-import { hasPassed, isBeingAccepted, type Booking } from '@domain/bookings/booking';
+import { hasLapsed, type Booking } from '@domain/bookings/booking';
 import { applyMove } from '@domain/bookings/changes';
 import { stamp, type Context } from '../core/context';
 import { sweep } from '../core/paging';
 import { changeBooking } from './commit';
 import { changeAndSettle } from './payments';
-
-export const hasLapsed = (booking: Booking, now: Date): boolean =>
-  booking.status === 'requested' && !isBeingAccepted(booking) && hasPassed(booking.requestExpiresAt, now);
 
 export function expireRequests(ctx: Context) {
   const due = ctx.store.bookings

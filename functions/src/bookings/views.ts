@@ -4,7 +4,7 @@ import { refuse } from '@domain/errors';
 import { needsProtection } from '@domain/laws';
 import type { Arrival } from '@domain/listings/listing';
 import { pick } from '@domain/pick';
-import type { Acquaintance } from '../accounts/accounts';
+import type { Acquaintance } from '../accounts/people';
 import type { Context } from '../core/context';
 import { need, readAll } from '../core/store';
 import type { Role } from './queries';
@@ -13,6 +13,12 @@ import type { Role } from './queries';
 export function roleIn(booking: Booking, uid: string): Role {
   if (booking.guestId === uid) return 'guest';
   return booking.hostId === uid ? 'host' : refuse('not_found');
+}
+
+/** A booking of which the caller is the guest or the host. */
+export async function ownBooking(ctx: Context, bookingId: string, uid: string) {
+  const booking = await need(ctx.store.bookings.doc(bookingId));
+  return { booking, role: roleIn(booking, uid) };
 }
 
 export async function ownTrip(

@@ -3,11 +3,11 @@ import { refuse } from '@domain/errors';
 import { limits } from '@domain/limits';
 import { FILE_SOURCE, replaceImported, setOwnNights, type CalendarBlock } from '@domain/listings/calendar';
 import { pick } from '@domain/pick';
-import { personOf, usersById } from '../accounts/accounts';
+import { personOf, usersById } from '../accounts/people';
 import type { Handler } from '../core/callers';
 import { stamp, type Context } from '../core/context';
 import { derivedId, randomId } from '../core/ids';
-import { need, readAll, readQuery } from '../core/store';
+import { need, readExisting, readQuery } from '../core/store';
 import { ownDraft } from '../listings/drafts';
 import { changeBlocks, feedsOf, horizonOf } from './calendar';
 import { calendarPath } from './exportFile';
@@ -17,10 +17,10 @@ async function guestNamesIn(ctx: Context, booked: CalendarBlock[], month: string
   const shown = booked.filter(
     (block) => monthOf(block.startDate) <= month && monthOf(block.endDate) >= month,
   );
-  const found = await readAll(
-    shown.flatMap(({ bookingId }) => (bookingId ? [ctx.store.bookings.doc(bookingId)] : [])),
+  const bookings = await readExisting(
+    ctx.store.bookings,
+    shown.flatMap(({ bookingId }) => bookingId ?? []),
   );
-  const bookings = found.filter((booking) => booking !== undefined);
   const guests = await usersById(
     ctx,
     bookings.map((booking) => booking.guestId),

@@ -122,6 +122,12 @@ export const read = async <T>(ref: DocumentReference<T>, tx?: Transaction): Prom
 export const need = async <T>(ref: DocumentReference<T>, tx?: Transaction): Promise<T> =>
   (await read(ref, tx)) ?? refuse('not_found');
 
+/** Changes a document that the caller named, or refuses. */
+export async function amend<T>(ref: DocumentReference<T>, changes: Partial<T>): Promise<void> {
+  await need(ref);
+  await ref.update(changes);
+}
+
 export const readQuery = async <T>(query: Query<T>, tx?: Transaction): Promise<T[]> =>
   (await (tx ? tx.get(query) : query.get())).docs.map((doc) => doc.data());
 

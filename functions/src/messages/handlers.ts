@@ -3,14 +3,13 @@ import { refuse } from '@domain/errors';
 import { unreadCount, type Thread } from '@domain/messages/thread';
 import type { ThreadRow } from '@domain/operations/messages';
 import { pick } from '@domain/pick';
-import { personOf, usersById } from '../accounts/accounts';
-import { roleIn } from '../bookings/views';
+import { personOf, usersById } from '../accounts/people';
 import type { Handler } from '../core/callers';
 import { derivedId } from '../core/ids';
 import { pageOf } from '../core/paging';
-import { need, read } from '../core/store';
+import { read } from '../core/store';
 import { blockRef, hidesOther, isBlocking, isStopped, meetingAt, withBlocking } from './blocks';
-import { ensureBookingThread, ensureThread, isShared, ownThread } from './threads';
+import { ensureThread, isShared, ownBookingThread, ownThread } from './threads';
 
 const othersIn = (thread: Thread, uid: string) => thread.memberIds.filter((id) => id !== uid);
 
@@ -45,11 +44,9 @@ export const getThread: Handler<'getThread'> = async (ctx, { threadId }, { uid }
   };
 };
 
-export const openBookingThread: Handler<'openBookingThread'> = async (ctx, { bookingId }, { uid }) => {
-  const booking = await need(ctx.store.bookings.doc(bookingId));
-  roleIn(booking, uid);
-  return { threadId: await ensureBookingThread(ctx, booking) };
-};
+export const openBookingThread: Handler<'openBookingThread'> = async (ctx, { bookingId }, { uid }) => ({
+  threadId: await ownBookingThread(ctx, bookingId, uid),
+});
 
 export const askHost: Handler<'askHost'> = async (ctx, { listingId }, { uid }) => {
   const listing = await read(ctx.store.hostListings.doc(listingId));

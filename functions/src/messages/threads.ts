@@ -4,7 +4,7 @@ import type { Booking } from '@domain/bookings/booking';
 import { refuse } from '@domain/errors';
 import { SYSTEM, type Message, type Thread } from '@domain/messages/thread';
 import type { BookingEvent } from '../bookings/commit';
-import { acquaintanceIn } from '../bookings/views';
+import { acquaintanceIn, ownBooking } from '../bookings/views';
 import type { Context } from '../core/context';
 import { unlessExists } from '../core/failures';
 import { derivedId } from '../core/ids';
@@ -41,7 +41,7 @@ export async function ensureThread(ctx: Context, opening: Opening): Promise<stri
 export const ensureSupportThread = (ctx: Context, uid: string) =>
   ensureThread(ctx, { id: supportThreadId(uid), kind: 'support', memberIds: [uid] });
 
-export const ensureBookingThread = (ctx: Context, booking: Booking) =>
+const ensureBookingThread = (ctx: Context, booking: Booking) =>
   ensureThread(ctx, {
     id: booking.id,
     kind: 'booking',
@@ -51,6 +51,9 @@ export const ensureBookingThread = (ctx: Context, booking: Booking) =>
     memberIds: [booking.guestId, booking.hostId],
     hostHidden: acquaintanceIn(booking, 'guest') === 'nothing',
   });
+
+export const ownBookingThread = async (ctx: Context, bookingId: string, uid: string): Promise<string> =>
+  ensureBookingThread(ctx, (await ownBooking(ctx, bookingId, uid)).booking);
 
 /** A question that was opened and never asked is the guest's alone. */
 export const isShared = (thread: Thread): boolean => Boolean(thread.bookingId || thread.lastMessageAt);

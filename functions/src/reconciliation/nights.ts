@@ -1,4 +1,5 @@
 import { hasPassed } from '@domain/bookings/booking';
+import { liveStatuses } from '@domain/bookings/lifecycle';
 import { overlaps } from '@domain/dates';
 import { FILE_SOURCE, type CalendarBlock } from '@domain/listings/calendar';
 import type { Context } from '../core/context';
@@ -44,7 +45,7 @@ export const bookingsHoldTheirNights: Invariant = {
   async check(ctx, ids) {
     const bookings = await readExisting(ctx.store.bookings, ids);
     const live = bookings.filter(
-      ({ status, endsAt }) => ['requested', 'confirmed'].includes(status) && !hasPassed(endsAt, ctx.now()),
+      ({ status, endsAt }) => liveStatuses.includes(status) && !hasPassed(endsAt, ctx.now()),
     );
     const calendars = await readAll(live.map(({ listingId }) => ctx.store.calendars.doc(listingId)));
     return live.flatMap(({ id, checkIn, checkOut }, index) => {

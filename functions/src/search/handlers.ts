@@ -7,10 +7,10 @@ import { makeQuote } from '@domain/money/quote';
 import type { Criteria } from '@domain/operations/search';
 import { cardOf, type StayCard } from '@domain/search/search';
 import { wallClock } from '@domain/zones';
-import { personOf } from '../accounts/accounts';
+import { personOf } from '../accounts/people';
 import type { Handler } from '../core/callers';
 import type { Context } from '../core/context';
-import { readAll } from '../core/store';
+import { readAll, readExisting } from '../core/store';
 import { clusterCollector } from './clusters';
 import type { Entry } from './entries';
 import { regionIsNear } from './layout';
@@ -67,7 +67,6 @@ export const getStay: Handler<'getStay'> = async (ctx, { listingId }, { token })
   };
 };
 
-export const getStayCards: Handler<'getStayCards'> = async (ctx, { listingIds }) => {
-  const listings = await readAll(listingIds.map((id) => ctx.store.listings.doc(id)));
-  return { stays: listings.filter((listing) => listing !== undefined).map(cardOf) };
-};
+export const getStayCards: Handler<'getStayCards'> = async (ctx, { listingIds }) => ({
+  stays: (await readExisting(ctx.store.listings, listingIds)).map(cardOf),
+});

@@ -3,7 +3,7 @@ import type { Handler } from '../core/callers';
 import { stamp } from '../core/context';
 import { derivedId } from '../core/ids';
 import { pageOf } from '../core/paging';
-import { need, readAll, readQuery } from '../core/store';
+import { amend, need, readAll, readQuery } from '../core/store';
 
 export const listAllOffers: Handler<'listAllOffers'> = (ctx, { cursor }) =>
   pageOf(ctx.store.voucherOffers, 'createdAt', cursor);
@@ -14,11 +14,8 @@ export const createOffer: Handler<'createOffer'> = async (ctx, offer) => {
   return { offerId: ref.id };
 };
 
-export const setOfferActive: Handler<'setOfferActive'> = async (ctx, { offerId, active }) => {
-  const ref = ctx.store.voucherOffers.doc(offerId);
-  await need(ref);
-  await ref.update({ active });
-};
+export const setOfferActive: Handler<'setOfferActive'> = (ctx, { offerId, active }) =>
+  amend(ctx.store.voucherOffers.doc(offerId), { active });
 
 /** A voucher is stored under its partner and code, so pasting a list twice adds nothing twice. */
 export const addVoucherCodes: Handler<'addVoucherCodes'> = (ctx, { offerId, codes }) =>
@@ -49,8 +46,5 @@ export const listAllDestinations: Handler<'listAllDestinations'> = async (ctx) =
   destinations: await readQuery(ctx.store.destinations.orderBy('rank')),
 });
 
-export const setFeatured: Handler<'setFeatured'> = async (ctx, { destinationId, featured }) => {
-  const ref = ctx.store.destinations.doc(destinationId);
-  await need(ref);
-  await ref.update({ featured });
-};
+export const setFeatured: Handler<'setFeatured'> = (ctx, { destinationId, featured }) =>
+  amend(ctx.store.destinations.doc(destinationId), { featured });

@@ -1,63 +1,19 @@
 import type { Query } from 'firebase-admin/firestore';
 import type { Booking } from '@domain/bookings/booking';
+import { liveStatuses } from '@domain/bookings/lifecycle';
 import { refuse } from '@domain/errors';
 import { pick } from '@domain/pick';
-import type { Report, TicketReason } from '@domain/support/records';
+import type { TicketReason } from '@domain/support/records';
 import { endSessions } from '../accounts/accounts';
 import { bookingsOf } from '../bookings/queries';
-import { roleIn } from '../bookings/views';
 import type { Handler } from '../core/callers';
-import { stamp, type Context } from '../core/context';
+import type { Context } from '../core/context';
 import { pageOf, pagesOf } from '../core/paging';
 import { need, read } from '../core/store';
 import { changeListing, writeListing } from '../listings/lifecycle';
-import { ensureBookingThread, openToStaff, ownThread } from '../messages/threads';
 import { withReview } from '../reviews/reviews';
 import { refreshIndex } from '../search/upkeep';
 import { raiseTicket, releaseTickets } from './tickets';
-
-const LIVE = ['requested', 'confirmed'] as const;
-
-type Evidence = Pick<Report, 'accusedId' | 'excerpt' | 'listingId' | 'threadId'>;
-
-async function threadEvidence(ctx: Context, threadId: string, uid: string): Promise<Evidence> {
-  const { kind, memberIds, listingId, title } = await ownThread(ctx, threadId, uid);
-  if (kind === 'support') refuse('forbidden');
-  await openToStaff(ctx, threadId);
-  return { accusedId: memberIds.find((id) => id !== uid) ?? '', excerpt: title, listingId, threadId };
-}
-
-const evidence: Record<Report['subject'], (ctx: Context, id: string, uid: string) => Promise<Evidence>> = {
-  thread: threadEvidence,
-  async booking(ctx, id, uid) {
-    const booking = await need(ctx.store.bookings.doc(id));
-    roleIn(booking, uid);
-    return threadEvidence(ctx, await ensureBookingThread(ctx, booking), uid);
-  },
-  async listing(ctx, id) {
-    const { hostId, title } = await need(ctx.store.hostListings.doc(id));
-    return { accusedId: hostId, excerpt: title, listingId: id, threadId: null };
-  },
-  async review(ctx, id) {
-    const { authorId, text } = await need(ctx.store.reviews.doc(id));
-    return { accusedId: authorId, excerpt: text, listingId: null, threadId: null };
-  },
-};
-
-export const report: Handler<'report'> = async (ctx, input, { uid }) => {
-  const found = await evidence[input.subject](ctx, input.subjectId, uid);
-  const ref = ctx.store.reports.doc();
-  await ref.set({ ...input, ...found, id: ref.id, reporterId: uid, status: 'open', createdAt: stamp(ctx) });
-};
-
-export const listReports: Handler<'listReports'> = (ctx, { cursor }) =>
-  pageOf(ctx.store.reports.where('status', '==', 'open'), 'createdAt', cursor, { direction: 'asc' });
-
-export const closeReport: Handler<'closeReport'> = async (ctx, { reportId }) => {
-  const ref = ctx.store.reports.doc(reportId);
-  await need(ref);
-  await ref.update({ status: 'closed' });
-};
 
 /** Nobody's stay is cancelled unseen: each goes to the queue, on the ticket of the party who did no wrong. */
 async function queueAffected(
@@ -77,7 +33,7 @@ export const setTakenDown: Handler<'setTakenDown'> = async (ctx, { listingId, ta
     status: takenDown ? 'paused' : status,
   }));
   if (!changed) refuse('not_found');
-  const affected = ctx.store.bookings.where('listingId', '==', listingId).where('status', 'in', LIVE);
+  const affected = ctx.store.bookings.where('listingId', '==', listingId).where('status', 'in', liveStatuses);
   if (takenDown) await queueAffected(ctx, affected, 'guestId', 'listing_taken_down');
 };
 
@@ -120,6 +76,6 @@ export const setSuspended: Handler<'setSuspended'> = async (ctx, { userId, suspe
   )) {
     for (const { id } of docs) await changeListing(ctx, id, () => ({ status: 'paused' }));
   }
-  await queueAffected(ctx, bookingsOf(ctx, 'host', userId, LIVE), 'guestId', 'account_suspended');
-  await queueAffected(ctx, bookingsOf(ctx, 'guest', userId, LIVE), 'hostId', 'account_suspended');
+  await queueAffected(ctx, bookingsOf(ctx, 'host', userId, liveStatuses), 'guestId', 'account_suspended');
+  await queueAffected(ctx, bookingsOf(ctx, 'guest', userId, liveStatuses), 'hostId', 'account_suspended');
 };

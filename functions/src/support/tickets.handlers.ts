@@ -1,16 +1,17 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { refuse } from '@domain/errors';
 import { SUPPORT } from '@domain/messages/thread';
-import { activeStaffIds, usersById } from '../accounts/accounts';
-import { roleIn } from '../bookings/views';
+import { activeStaffIds } from '../accounts/accounts';
+import { usersById } from '../accounts/people';
+import { ownBooking } from '../bookings/views';
 import type { Handler } from '../core/callers';
 import { stamp } from '../core/context';
 import { pageOf } from '../core/paging';
-import { messagesOf, need, read } from '../core/store';
+import { amend, messagesOf, need, read } from '../core/store';
 import {
-  ensureBookingThread,
   ensureSupportThread,
   openToStaff,
+  ownBookingThread,
   postOnce,
   supportThreadId,
 } from '../messages/threads';
@@ -19,11 +20,7 @@ import { raiseTicket } from './tickets';
 export const askSupport: Handler<'askSupport'> = async (ctx, { bookingId, reason }, { uid }) => {
   // Merely opening the help thread queues nothing: the first message does.
   if (!bookingId && reason === 'question') return { threadId: await ensureSupportThread(ctx, uid) };
-  if (bookingId) {
-    const booking = await need(ctx.store.bookings.doc(bookingId));
-    roleIn(booking, uid);
-    await openToStaff(ctx, await ensureBookingThread(ctx, booking));
-  }
+  if (bookingId) await openToStaff(ctx, await ownBookingThread(ctx, bookingId, uid));
   return { threadId: await raiseTicket(ctx, uid, reason, bookingId ?? null) };
 };
 
@@ -43,11 +40,8 @@ export const assignTicket: Handler<'assignTicket'> = (ctx, { ticketId, from, to 
     tx.update(ref, { assigneeId: to });
   });
 
-export const resolveTicket: Handler<'resolveTicket'> = async (ctx, { ticketId }) => {
-  const ref = ctx.store.tickets.doc(ticketId);
-  await need(ref);
-  await ref.update({ status: 'resolved', urgent: false });
-};
+export const resolveTicket: Handler<'resolveTicket'> = (ctx, { ticketId }) =>
+  amend(ctx.store.tickets.doc(ticketId), { status: 'resolved', urgent: false });
 
 export const addTicketNote: Handler<'addTicketNote'> = async (ctx, { ticketId, body }, { uid }) => {
   const { userId } = await need(ctx.store.tickets.doc(ticketId));
@@ -63,7 +57,7 @@ export const writeToMember: Handler<'writeToMember'> = async (
   { userId, body, requestId, bookingId },
 ) => {
   if ((await need(ctx.store.users.doc(userId))).deletionRequestedAt) refuse('not_found');
-  if (bookingId) roleIn(await need(ctx.store.bookings.doc(bookingId)), userId);
+  if (bookingId) await ownBooking(ctx, bookingId, userId);
   const ticketId = supportThreadId(userId);
   // A repeat must not mark as answered what the member has asked since.
   if (await read(messagesOf(ctx.store, ticketId).doc(requestId))) return { ticketId };
