@@ -58,8 +58,9 @@ export async function seedCatalogue(ctx: Context): Promise<number> {
   const dice = diceFrom(2027);
   const hosts = await sampleHosts(ctx);
   const reviews: StoredReview[] = [];
-  const stays = destinations.flatMap((destination) =>
-    Array.from({ length: STAYS_PER_DESTINATION }, (_, index): SampleStay => {
+  const stays = destinations.flatMap((destination) => {
+    const usedCovers: string[] = [];
+    return Array.from({ length: STAYS_PER_DESTINATION }, (_, index): SampleStay => {
       const { name: city, countryCode, setting } = destination;
       const [id, hostId] = [`${destination.id}-${index + 1}`, dice.oneOf(hosts)];
       const pin = travel(
@@ -77,11 +78,12 @@ export async function seedCatalogue(ctx: Context): Promise<number> {
           city,
           countryCode,
           setting,
+          usedCovers,
         }),
         reputation: own.reduce((totals, review) => withReview(totals, review, 1), NO_REPUTATION),
       };
-    }),
-  );
+    });
+  });
 
   const saveReviews = (chunk: StoredReview[]) =>
     chunk

@@ -97,15 +97,31 @@ export interface Site {
   city: string;
   countryCode: string;
   setting?: keyof typeof spots;
+  usedCovers?: string[];
 }
 
-export function inventDraft(dice: Dice, kind: StayKind, { setting = 'city', ...site }: Site): Draft {
+/** The cover that a town has used least, so that neighbours in its results look different. */
+function freshCover(dice: Dice, scenes: Scene[], variants: readonly number[], used: string[]) {
+  const drawn = [dice.oneOf(scenes), dice.oneOf(variants)] as const;
+  const uses = (cover: typeof drawn) => used.filter((id) => id === pictureId(...cover)).length;
+  const freshest = scenes
+    .flatMap((scene) => variants.map((variant) => [scene, variant] as const))
+    .reduce((best, cover) => (uses(cover) < uses(best) ? cover : best), drawn);
+  used.push(pictureId(...freshest));
+  return freshest;
+}
+
+export function inventDraft(
+  dice: Dice,
+  kind: StayKind,
+  { setting = 'city', usedCovers = [], ...site }: Site,
+): Draft {
   const type = types[kind];
   const currency = currencyOfCountry(site.countryCode);
   const typed = (dollars: number) =>
     String(Math.ceil(Number(toMajor(convert(dollars * 100, 'USD', currency), currency).toPrecision(2))));
   const dollars = type.dollars[0] * (type.dollars[1] / type.dollars[0]) ** dice.fraction();
-  const [cover, variant] = [dice.oneOf(type.covers), dice.oneOf(variantsBySetting[setting])];
+  const [cover, variant] = freshCover(dice, type.covers, variantsBySetting[setting], usedCovers);
   const offered = amenities.filter(
     (name) => (type.covers as string[]).includes(name) || dice.chance(amenityOdds[name] ?? 0.3),
   );

@@ -14,7 +14,12 @@ import { logins } from '../logins';
 import { diceFrom } from './dice';
 import { inventDraft, loadStays, type Site } from './stays';
 
-const lisbon: Site = { pin: { lat: 38.7165, lng: -9.1482 }, city: 'Lisbon', countryCode: 'PT' };
+const lisbon: Site = {
+  pin: { lat: 38.7165, lng: -9.1482 },
+  city: 'Lisbon',
+  countryCode: 'PT',
+  usedCovers: [],
+};
 const sitges: Site = {
   pin: { lat: 41.2412, lng: 1.8049 },
   city: 'Sitges',
