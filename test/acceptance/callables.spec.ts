@@ -1,29 +1,21 @@
+import { redeemToken } from '../../dev/session';
 import { codeSentTo, expect, functionsUrl, test } from './fixtures';
 
-const post = async (url, body, headers = {}) =>
-  (
-    await fetch(url, {
-      method: 'POST',
-      headers: { 'Content-Type': 'application/json', ...headers },
-      body: JSON.stringify(body),
-    })
-  ).json();
-
-const callApi = (operation, input, idToken = undefined) =>
-  post(
-    `${functionsUrl}/api`,
-    { data: { operation, input } },
-    idToken && { Authorization: `Bearer ${idToken}` },
-  );
+async function callApi(operation, input, idToken = undefined) {
+  const reply = await fetch(`${functionsUrl}/api`, {
+    method: 'POST',
+    headers: { 'Content-Type': 'application/json', ...(idToken && { Authorization: `Bearer ${idToken}` }) },
+    body: JSON.stringify({ data: { operation, input } }),
+  });
+  return reply.json();
+}
 
 async function idTokenFor(world, email) {
   const { challengeId } = (await callApi('sendSignInCode', { email })).result;
   const { token } = (
     await callApi('confirmSignInCode', { challengeId, code: await codeSentTo(world, email) })
   ).result;
-  const auth = `http://${process.env.FIREBASE_AUTH_EMULATOR_HOST}/identitytoolkit.googleapis.com/v1`;
-  return (await post(`${auth}/accounts:signInWithCustomToken?key=none`, { token, returnSecureToken: true }))
-    .idToken;
+  return (await redeemToken(token)).idToken;
 }
 
 test('fifty simultaneous bookings of the same dates give one booking, one charge and 49 refusals', async ({

@@ -1,7 +1,7 @@
 import { createRequire } from 'node:module';
 import { expect, test as base } from '@playwright/test';
 import { functionsUrlAt, portOffsets, portsAt, PROJECT_ID } from '../../dev/addresses';
-import { storageOfSession } from './session';
+import { storageOfSession } from '../../dev/session';
 
 export { expect };
 export const backstage = createRequire(__filename)('../../.cache/backstage.cjs');
@@ -85,7 +85,7 @@ export const test = base.extend({
     const errors = [];
     await provide(async (person = null, { origin = baseURL, ...options } = {}) => {
       const uid = person && (await backstage.accountIdOf(world.ctx, person.email));
-      const storageState = uid ? await storageOfSession(world, uid, origin) : undefined;
+      const storageState = uid ? await storageOfSession(world.ctx, uid, origin) : undefined;
       const context = await browser.newContext({ baseURL: origin, storageState, ...options });
       contexts.push(context);
       const page = await context.newPage();

@@ -1,6 +1,9 @@
-/** The browser storage of someone who is signed in, which spares each test a trip through the sign-in screen. */
-export async function storageOfSession({ ctx }, uid, origin) {
-  const token = await ctx.auth.createCustomToken(uid, { epoch: 1 });
+import type { Context } from '@server/core/context';
+
+/** Swaps a custom token for a session's tokens, as the app's Auth library does. */
+export async function redeemToken(
+  token: string,
+): Promise<{ idToken: string; refreshToken: string; expiresIn: number }> {
   const reply = await fetch(
     `http://${process.env.FIREBASE_AUTH_EMULATOR_HOST}/identitytoolkit.googleapis.com/v1/accounts:signInWithCustomToken?key=none`,
     {
@@ -9,7 +12,14 @@ export async function storageOfSession({ ctx }, uid, origin) {
       body: JSON.stringify({ token, returnSecureToken: true }),
     },
   );
-  const { idToken, refreshToken, expiresIn } = await reply.json();
+  return reply.json();
+}
+
+/** The browser storage of someone who is signed in, which spares a trip through the sign-in screen. */
+export async function storageOfSession(ctx: Context, uid: string, origin: string) {
+  const { idToken, refreshToken, expiresIn } = await redeemToken(
+    await ctx.auth.createCustomToken(uid, { epoch: 1 }),
+  );
   const stsTokenManager = {
     accessToken: idToken,
     refreshToken,
