@@ -29,6 +29,7 @@ export async function buildPdfViewer(): Promise<void> {
   const [script, style] = await Promise.all([bundle('page.ts'), bundle('page.css')]);
   const policy = [
     "default-src 'none'",
+    'img-src data:',
     "base-uri 'none'",
     "form-action 'none'",
     `script-src ${hashSource(script)}`,

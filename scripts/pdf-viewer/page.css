@@ -11,7 +11,7 @@ section {
   box-shadow: 0 1px 4px rgb(0 0 0 / 25%);
 }
 
-canvas {
+img {
   display: block;
   width: 100%;
 }

@@ -17,7 +17,7 @@ function tell(status: ViewerStatus): void {
   else if (window.parent !== window) window.parent.postMessage(status, '*');
 }
 
-/** A canvas says nothing to a screen reader, so the page's words go next to it, out of sight. */
+/** A picture says nothing to a screen reader, so the page's words go next to it, out of sight. */
 async function transcriptOf(page: PDFPageProxy): Promise<HTMLElement> {
   const { items } = await page.getTextContent();
   const text = items.map((item) => ('str' in item ? item.str + (item.hasEOL ? '\n' : '') : '')).join('');
@@ -28,16 +28,16 @@ async function transcriptOf(page: PDFPageProxy): Promise<HTMLElement> {
   return transcript;
 }
 
-async function pictureOf(page: PDFPageProxy): Promise<HTMLCanvasElement> {
+async function pictureOf(page: PDFPageProxy): Promise<HTMLImageElement> {
   const screenPixels = Math.max(window.innerWidth, MIN_SCREEN_WIDTH) * window.devicePixelRatio;
   const width = Math.min(screenPixels * SHARP_ZOOM, MAX_CANVAS_WIDTH);
   const viewport = page.getViewport({ scale: width / page.getViewport({ scale: 1 }).width });
   const canvas = Object.assign(document.createElement('canvas'), { width, height: viewport.height });
-  canvas.setAttribute('aria-hidden', 'true');
   const canvasContext = canvas.getContext('2d');
   if (!canvasContext) throw new Error('No canvas is available to draw the page on');
   await page.render({ canvasContext, viewport }).promise;
-  return canvas;
+  // A browser shrinks an image smoothly, where it would drop a canvas's thin strokes.
+return Object.assign(new Image(), { src: canvas.toDataURL(), alt: '' });
 }
 
 async function show(base64: string): Promise<void> {

@@ -53,7 +53,7 @@ test('check 10: invoices are discreet', async ({ open, world, cast: { guest, lis
   await tap(page, 'Save');
   await see(page, 'Łukasz Żółć');
   await tap(page, /^Invoice/);
-  await expect(page.frameLocator('iframe').locator('canvas')).toBeVisible();
+  await expect(page.frameLocator('iframe').locator('img')).toBeVisible();
   const { name, bytes } = await download(page, () => tap(page, 'Save or share'));
 
   const { getDocument } = await import('pdfjs-dist/legacy/build/pdf.mjs');
