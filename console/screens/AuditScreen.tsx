@@ -1,11 +1,12 @@
 import { Card } from '@/components/Card';
-import { Screen } from '@/components/layouts/Screen';
 import { Empty } from '@/components/Loaded';
 import { byId, PagedRows } from '@/components/Paged';
 import { Row } from '@/components/Row';
+import { Screen } from '@/components/layouts/Screen';
 import { useFormat } from '@/hooks/useFormat';
 import { usePages } from '@/hooks/useOperation';
 import { useDeskText } from '../locales';
+import words from '../locales/en.json';
 import { useStaff } from '../parts/useStaff';
 
 export function AuditScreen() {
@@ -24,8 +25,13 @@ export function AuditScreen() {
             <Row
               danger={outcome !== 'done'}
               icon={outcome === 'done' ? 'check' : 'alert-circle-outline'}
-              title={`${staff.nameOf(staffId)} · ${action}`}
-              detail={[format.moment(createdAt), outcome !== 'done' && outcome, details, ...targets]
+              title={`${staff.nameOf(staffId)} · ${t(`auditActions.${action as keyof typeof words.auditActions}`)}`}
+              detail={[
+                format.moment(createdAt),
+                outcome !== 'done' && t('audit.failed', { outcome }),
+                details,
+                ...targets,
+              ]
                 .filter(Boolean)
                 .join(' · ')}
             />

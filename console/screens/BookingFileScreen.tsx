@@ -7,16 +7,16 @@ import { toMajor } from '@domain/money/amounts';
 import { exponentOf } from '@domain/money/currencies';
 import { refundable, type Funder } from '@domain/money/refunds';
 import { Action } from '@/components/Action';
-import { BookingMoney, Timeline } from '@/components/booking/BookingRecord';
-import { TripCard } from '@/components/booking/TripCard';
 import { Card } from '@/components/Card';
 import { Choice } from '@/components/Chips';
 import { Line } from '@/components/Flex';
 import { amountIn, FormSheet } from '@/components/FormSheet';
-import { Screen } from '@/components/layouts/Screen';
 import { Loaded } from '@/components/Loaded';
 import { Row } from '@/components/Row';
 import { Note, Strong } from '@/components/Type';
+import { BookingMoney, Timeline } from '@/components/booking/BookingRecord';
+import { TripCard } from '@/components/booking/TripCard';
+import { Screen } from '@/components/layouts/Screen';
 import { useFormat } from '@/hooks/useFormat';
 import { useRead } from '@/hooks/useOperation';
 import { useDeskText } from '../locales';
@@ -81,7 +81,7 @@ export function BookingFileScreen() {
   const { id: bookingId } = useLocalSearchParams<{ id: string }>();
   const answer = useRead('inspectBooking', { bookingId }, { refetchOnWindowFocus: false, staleTime: 0 });
   return (
-    <Screen title={t('booking.title')} subtitle={answer.data?.booking.reference} parent="/look-up">
+    <Screen title={t('booking.title')} subtitle={answer.data?.booking.reference ?? ''} parent="/look-up">
       <Loaded answer={answer}>
         {({ booking, guest, host, threadId, arrivalNotes }) => (
           <>

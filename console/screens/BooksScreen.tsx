@@ -3,19 +3,19 @@ import type { MoneyLine } from '@domain/operations/staff';
 import { Action } from '@/components/Action';
 import { Section } from '@/components/Card';
 import { Line } from '@/components/Flex';
-import { Screen } from '@/components/layouts/Screen';
 import { Loaded } from '@/components/Loaded';
 import { byId, PagedRows } from '@/components/Paged';
 import { Row } from '@/components/Row';
 import { Skeleton } from '@/components/Skeleton';
 import { ErrorNote, Pill } from '@/components/Status';
 import { Note } from '@/components/Type';
+import { Screen } from '@/components/layouts/Screen';
 import { useFormat } from '@/hooks/useFormat';
 import { useAct, usePages, useRead } from '@/hooks/useOperation';
 import { useDeskText } from '../locales';
-import type words from '../locales/en.json';
+import words from '../locales/en.json';
 
-const skeleton = <Skeleton height={44} count={1} />;
+const skeleton = <Skeleton height={20} count={1} />;
 
 function Reconciliation() {
   const t = useDeskText();

@@ -1,22 +1,24 @@
 import { useState } from 'react';
 import { limits } from '@domain/limits';
-import { currencyCodes, exponentOf, type Currency } from '@domain/money/currencies';
+import { exponentOf, type Currency } from '@domain/money/currencies';
+import type { VoucherOffer } from '@domain/rewards/records';
 import { Action, IconAction } from '@/components/Action';
 import { Section } from '@/components/Card';
+import { CurrencySelect } from '@/components/CurrencySelect';
 import { Column, Line } from '@/components/Flex';
 import { amountIn, FormSheet } from '@/components/FormSheet';
-import { Screen } from '@/components/layouts/Screen';
-import { byId, PagedRows } from '@/components/Paged';
-import { Toggle } from '@/components/Row';
-import { Select } from '@/components/Select';
+import { alongWith, Loaded } from '@/components/Loaded';
+import { byId, PagedRows, type Pages } from '@/components/Paged';
 import { ErrorNote } from '@/components/Status';
+import { Toggle } from '@/components/Toggle';
 import { Note } from '@/components/Type';
+import { Screen } from '@/components/layouts/Screen';
 import { useFormat } from '@/hooks/useFormat';
 import { useAct, usePages, useRead } from '@/hooks/useOperation';
 import { flash } from '@/utils/flash';
 import { useDeskText } from '../locales';
 
-function Offers() {
+function Offers({ pages }: { pages: Pages<VoucherOffer> }) {
   const t = useDeskText();
   const format = useFormat();
   const activate = useAct('setOfferActive');
@@ -25,7 +27,7 @@ function Offers() {
   return (
     <Section title={t('offers.title')}>
       <ErrorNote error={activate.error} />
-      <PagedRows pages={usePages('listAllOffers', {})} keyOf={byId} empty={<Note>{t('offers.none')}</Note>}>
+      <PagedRows pages={pages} keyOf={byId} empty={<Note>{t('offers.none')}</Note>}>
         {(offer) => (
           <Line>
             <Column grow>
@@ -64,10 +66,10 @@ function Offers() {
             pointsCost: { label: t('offers.cost') },
           }}
         >
-          <Select
+          <CurrencySelect
             title={t('offers.currency')}
             value={currency}
-            options={currencyCodes}
+
             onChange={setCurrency}
           />
         </FormSheet>
@@ -100,27 +102,34 @@ function Offers() {
 export function CatalogueScreen() {
   const t = useDeskText();
   const format = useFormat();
+  const offers = usePages('listAllOffers', {});
   const [answer, feature] = [useRead('listAllDestinations', {}), useAct('setFeatured')];
   return (
     <Screen title={t('catalogue.title')}>
-      <Offers />
-      <Section title={t('catalogue.featured')}>
-        <ErrorNote error={feature.error} />
-        <PagedRows
-          pages={{ ...answer, data: answer.data?.destinations }}
-          keyOf={byId}
-          empty={<Note>{t('catalogue.noDestinations')}</Note>}
-        >
-          {({ id, name, countryCode, featured }) => (
-            <Toggle
-              title={name}
-              detail={format.country(countryCode)}
-              value={featured}
-              onChange={(on) => feature.run({ destinationId: id, featured: on })}
-            />
-          )}
-        </PagedRows>
-      </Section>
+      <Loaded answer={alongWith(answer, offers)}>
+        {({ destinations }) => (
+          <>
+            <Offers pages={offers} />
+            <Section title={t('catalogue.featured')}>
+              <ErrorNote error={feature.error} />
+              <PagedRows
+                pages={{ data: destinations }}
+                keyOf={byId}
+                empty={<Note>{t('catalogue.noDestinations')}</Note>}
+              >
+                {({ id, name, countryCode, featured }) => (
+                  <Toggle
+                    title={name}
+                    detail={format.country(countryCode)}
+                    value={featured}
+                    onChange={(on) => feature.run({ destinationId: id, featured: on })}
+                  />
+                )}
+              </PagedRows>
+            </Section>
+          </>
+        )}
+      </Loaded>
     </Screen>
   );
 }

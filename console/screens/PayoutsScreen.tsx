@@ -5,11 +5,12 @@ import { Card } from '@/components/Card';
 import { Choice } from '@/components/Chips';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { Line } from '@/components/Flex';
-import { Screen } from '@/components/layouts/Screen';
 import { Empty } from '@/components/Loaded';
+import { OptionRow } from '@/components/OptionRow';
 import { byId, PagedRows } from '@/components/Paged';
-import { Row, Toggle } from '@/components/Row';
+import { Row } from '@/components/Row';
 import { ErrorNote } from '@/components/Status';
+import { Screen } from '@/components/layouts/Screen';
 import { saveFile } from '@/device/files';
 import { useFormat } from '@/hooks/useFormat';
 import { act, useAct, usePages } from '@/hooks/useOperation';
@@ -74,10 +75,15 @@ export function PayoutsScreen() {
             return status === 'paid' ? (
               <Row {...row} />
             ) : (
-              <Toggle
+              <OptionRow
                 {...row}
-                value={payoutIds.includes(id)}
-                onChange={(on) => setLeftOut(on ? leftOut.filter((other) => other !== id) : [...leftOut, id])}
+                role="checkbox"
+                checked={payoutIds.includes(id)}
+                onPress={() =>
+                  setLeftOut(
+                    payoutIds.includes(id) ? [...leftOut, id] : leftOut.filter((other) => other !== id),
+                  )
+                }
               />
             );
           }}

@@ -1,21 +1,21 @@
 import { randomUUID } from 'expo-crypto';
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Refusal } from '@domain/errors';
 import { SUPPORT } from '@domain/messages/thread';
 import type { Ticket } from '@domain/support/records';
 import { IconAction } from '@/components/Action';
 import { Column } from '@/components/Flex';
-import { Screen } from '@/components/layouts/Screen';
 import { Loaded } from '@/components/Loaded';
+import { Sheet } from '@/components/Sheet';
+import { ErrorNote } from '@/components/Status';
+import { Screen } from '@/components/layouts/Screen';
 import { Composer } from '@/components/messages/Composer';
 import { MessageList } from '@/components/messages/MessageList';
 import { useMessages } from '@/components/messages/useMessages';
-import { Sheet } from '@/components/Sheet';
-import { ErrorNote } from '@/components/Status';
 import { useAct } from '@/hooks/useOperation';
-import { useWide } from '@/hooks/useWide';
+import { useRoomForAside } from '@/hooks/useWide';
 import { space } from '@/theme';
 import { useDeskText } from '../locales';
 import { watchTicket } from '../services/tickets.service';
@@ -43,7 +43,7 @@ function Chat({ ticket: { id, userId } }: { ticket: Ticket }) {
 
 export function TicketScreen() {
   const t = useDeskText();
-  const wide = useWide();
+  const roomy = useRoomForAside();
   const { id } = useLocalSearchParams<{ id: string }>();
   const [ticket, setTicket] = useState<Ticket | null>();
   const [showingPanel, setShowingPanel] = useState(false);
@@ -52,11 +52,12 @@ export function TicketScreen() {
     <Screen
       fixed
       maxWidth="100%"
+      aside={roomy && ticket && <TicketPanel key={id} ticket={ticket} />}
       parent="/"
       title={ticket?.userName || t('ticket.title')}
-      subtitle={ticket ? t(`reasons.${ticket.reason}`) : undefined}
+      subtitle={ticket ? t(`reasons.${ticket.reason}`) : ''}
       actions={
-        !wide && (
+        !roomy && (
           <IconAction
             icon="clipboard-text-outline"
             label={t('ticket.title')}
@@ -67,19 +68,14 @@ export function TicketScreen() {
     >
       <Loaded answer={{ data: ticket ?? undefined, error: ticket === null && new Refusal('not_found') }}>
         {(loaded) => (
-          <View key={id} style={styles.panes}>
-            <Chat ticket={loaded} />
-            {wide && (
-              <ScrollView style={styles.side} contentContainerStyle={styles.padded}>
-                <TicketPanel ticket={loaded} />
-              </ScrollView>
-            )}
+          <>
+            <Chat key={id} ticket={loaded} />
             {showingPanel && (
               <Sheet title={t('ticket.title')} onClose={() => setShowingPanel(false)}>
                 <TicketPanel ticket={loaded} />
               </Sheet>
             )}
-          </View>
+          </>
         )}
       </Loaded>
     </Screen>
@@ -87,7 +83,5 @@ export function TicketScreen() {
 }
 
 const styles = StyleSheet.create({
-  panes: { flex: 1, flexDirection: 'row' },
-  side: { width: 340, flexGrow: 0 },
   padded: { padding: space.l, gap: space.l },
 });

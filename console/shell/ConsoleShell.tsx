@@ -2,11 +2,13 @@ import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { Action, IconAction } from '@/components/Action';
 import { DrawerShell, type DrawerEntry } from '@/components/layouts/DrawerShell';
+import { HeaderEnd } from '@/components/layouts/Header';
 import { ThemeSwitch } from '@/components/layouts/HeaderTools';
 import { Providers } from '@/components/layouts/Providers';
-import { HeaderEnd } from '@/components/layouts/Screen';
 import { useSignOut } from '@/hooks/useSignOut';
+import { useWide } from '@/hooks/useWide';
 import { useSession } from '@/stores/session';
+import { useColors } from '@/theme';
 import { useDeskText } from '../locales';
 import { watchQueue } from '../services/tickets.service';
 import { useQueue } from './queue';
@@ -16,18 +18,16 @@ function Tools() {
   const signOut = useSignOut();
   const signedIn = useSession(({ uid }) => uid !== null);
   const untaken = useQueue(({ tickets }) => tickets?.find(({ urgent, assigneeId }) => urgent && !assigneeId));
+  const [colors, wide] = [useColors(), useWide()];
+  const alarm = {
+    icon: 'alert',
+    label: t('queue.urgent'),
+    onPress: () => router.navigate(`/tickets/${untaken?.id}`),
+  } as const;
   return (
     <>
-      {untaken ? (
-        <Action
-          danger
-          icon="alert"
-          label={t('queue.urgent')}
-          onPress={() => router.navigate(`/tickets/${untaken.id}`)}
-        />
-      ) : (
-        <ThemeSwitch />
-      )}
+      {!untaken && <ThemeSwitch />}
+      {untaken && (wide ? <Action danger {...alarm} /> : <IconAction color={colors.bad} {...alarm} />)}
       {signedIn && <IconAction icon="logout" label={t('shell.signOut')} onPress={signOut} />}
     </>
   );

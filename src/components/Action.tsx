@@ -80,16 +80,18 @@ interface IconActionProps extends Pick<ActionProps, 'label' | 'onPress' | 'disab
   icon: IconName;
   look?: 'outlined' | 'contained';
   color?: string;
+  size?: number;
   style?: StyleProp<ViewStyle>;
 }
 
-export function IconAction({ label, icon, onPress, disabled, look, color, style }: IconActionProps) {
+export function IconAction({ label, icon, onPress, disabled, look, color, size, style }: IconActionProps) {
   const colors = useColors();
   return (
     <IconButton
       accessibilityLabel={label}
       icon={icon}
       mode={look}
+      size={size}
       iconColor={color ?? colors.primary}
       disabled={disabled}
       onPress={() => onPress()}
@@ -99,7 +101,7 @@ export function IconAction({ label, icon, onPress, disabled, look, color, style 
 }
 
 const styles = StyleSheet.create({
-  button: { borderRadius: corners.control, flexShrink: 1 },
+  button: { borderRadius: corners.control, flexShrink: 1, justifyContent: 'center' },
   grow: { flexGrow: 1 },
   content: {
     minHeight: 48,

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
-import { corners, space, useColors } from '@/theme';
+import { corners, LARGEST_TEXT_SCALE, space, useColors } from '@/theme';
 import { Column } from './Flex';
 import { Small } from './Type';
 
@@ -25,6 +25,9 @@ export function Field({ label, error, hint, limit = Infinity, grow, ...props }: 
       <TextInput
         {...props}
         mode="outlined"
+        maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
+        // iOS lifts a field clear of the keyboard only if the field does not scroll by itself.
+        scrollEnabled={false}
         label={label}
         aria-label={label}
         error={Boolean(fault)}
@@ -33,7 +36,7 @@ export function Field({ label, error, hint, limit = Infinity, grow, ...props }: 
         style={{ backgroundColor: colors.card }}
       />
       {fault ? (
-        <Small role="alert" aria-live="polite" tone="bad" style={styles.below}>
+        <Small role="alert" tone="bad" style={styles.below}>
           {fault}
         </Small>
       ) : null}

@@ -40,6 +40,17 @@ export interface Answer<Data> {
   refetch?(): unknown;
 }
 
+/** Holds an answer back until the others on its page have come too, so that the page appears in one piece. */
+export function alongWith<Data>(answer: Answer<Data>, ...others: Answer<unknown>[]): Answer<Data> {
+  const missing = [answer, ...others].filter(({ data }) => data === undefined);
+  if (missing.length === 0) return answer;
+  return {
+    data: undefined,
+    error: missing.find(({ error }) => error)?.error,
+    refetch: () => missing.forEach(({ refetch }) => refetch?.()),
+  };
+}
+
 interface LoadedProps<Data> {
   answer: Answer<Data>;
   children(data: Data): ReactNode;

@@ -101,7 +101,7 @@ export function PagedList<Item>({
       ListFooterComponent={
         <Column style={styles.cell}>
           <More pages={pages} />
-          {footer}
+          {pages.data && footer}
         </Column>
       }
     />

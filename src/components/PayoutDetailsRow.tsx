@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { limits } from '@domain/limits';
-import { currencyCodes, type Currency } from '@domain/money/currencies';
+import type { Currency } from '@domain/money/currencies';
 import { useDisplayCurrency } from '@/hooks/useFormat';
 import { useRead } from '@/hooks/useOperation';
+import { CurrencySelect } from './CurrencySelect';
 import { FormSheet } from './FormSheet';
 import { Row } from './Row';
-import { Select } from './Select';
 
 export function PayoutDetailsRow() {
   const { t } = useTranslation();
@@ -39,10 +39,10 @@ export function PayoutDetailsRow() {
             },
           }}
         >
-          <Select
+          <CurrencySelect
             title={t('payout.currency')}
             value={currency}
-            options={currencyCodes}
+
             onChange={setCurrency}
           />
         </FormSheet>

@@ -1,60 +1,82 @@
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useState, type ReactNode } from 'react';
 import { useConcealed } from '@/stores/lock';
 import { Choice } from './Chips';
-import { Field } from './Field';
-import { Line } from './Flex';
+import { Column, Line } from './Flex';
 import { Icon } from './Icon';
+import { OptionRow } from './OptionRow';
 import { Row, type Labelled } from './Row';
 import { Sheet } from './Sheet';
 import { Strong } from './Type';
 
-const SEARCH_FROM = 100;
+interface PickerRowProps extends Labelled {
+  shown: string;
+  children(close: () => void): ReactNode;
+}
+
+/** A row that shows a value, and opens a sheet in which to change it. */
+export function PickerRow({ shown, children, ...row }: PickerRowProps) {
+  const [open, setOpen] = useState(false);
+  const close = () => setOpen(false);
+  // It may lie over another sheet, and iOS can leave that one standing if the lock hides both at once.
+  if (useConcealed() && open) close();
+  const end = (
+    <Line gap="none">
+      <Strong tone="primary">{shown}</Strong>
+      <Icon name="menu-down" />
+    </Line>
+  );
+  return (
+    <>
+      <Row {...row} end={end} onPress={() => setOpen(true)} />
+      {open && (
+        <Sheet title={row.title} onClose={close}>
+          {children(close)}
+        </Sheet>
+      )}
+    </>
+  );
+}
 
 interface SelectProps<Value> extends Labelled {
   value: Value;
   options: readonly Value[];
   labelOf?(value: Value): string;
   onChange(value: NoInfer<Value>): void;
+  /** Lays many short options out side by side. */
+  compact?: boolean;
 }
 
-export function Select<Value>({ value, options, labelOf = String, onChange, ...row }: SelectProps<Value>) {
-  const { t } = useTranslation();
-  const [search, setSearch] = useState<string | null>(null);
-  // It may lie over another sheet, and iOS can leave that one standing if the lock hides both at once.
-  if (useConcealed() && search !== null) setSearch(null);
-  const choose = (option: Value) => {
-    setSearch(null);
-    onChange(option);
-  };
+export function Select<Value>({
+  value,
+  options,
+  labelOf = String,
+  onChange,
+  compact,
+  ...row
+}: SelectProps<Value>) {
   return (
-    <>
-      <Row
-        {...row}
-        onPress={() => setSearch('')}
-        end={
-          <Line gap="none">
-            <Strong tone="primary">{labelOf(value)}</Strong>
-            <Icon name="menu-down" />
-          </Line>
-        }
-      />
-      {search !== null && (
-        <Sheet title={row.title} onClose={() => setSearch(null)}>
-          {options.length > SEARCH_FROM && (
-            <Field label={t('common.search')} value={search} onChangeText={setSearch} autoCorrect={false} />
-          )}
-          <Choice
-            label={row.title}
-            value={value}
-            labelOf={labelOf}
-            onChange={choose}
-            options={options.filter((option) =>
-              labelOf(option).toLowerCase().includes(search.trim().toLowerCase()),
-            )}
-          />
-        </Sheet>
-      )}
-    </>
+    <PickerRow {...row} shown={labelOf(value)}>
+      {(close) => {
+        const choose = (option: Value) => {
+          close();
+          onChange(option);
+        };
+        return compact ? (
+          <Choice label={row.title} options={options} labelOf={labelOf} value={value} onChange={choose} />
+        ) : (
+          <Column gap="xs" role="radiogroup" aria-label={row.title}>
+            {options.map((option) => (
+              <OptionRow
+                key={String(option)}
+                role="radio"
+                title={labelOf(option)}
+                checked={option === value}
+                onPress={() => choose(option)}
+              />
+            ))}
+          </Column>
+        );
+      }}
+    </PickerRow>
   );
 }

@@ -3,8 +3,9 @@ import { useTask } from '@/hooks/useOperation';
 import { updateProfile } from '@/services/profile.service';
 import { useOnline } from '@/stores/network';
 import { useSession } from '@/stores/session';
-import { Toggle, type Labelled } from './Row';
+import type { Labelled } from './Row';
 import { ErrorNote } from './Status';
+import { Toggle } from './Toggle';
 
 export function SettingToggle({
   setting,

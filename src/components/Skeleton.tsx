@@ -16,6 +16,7 @@ export function Skeleton({ height = 112, count = 3 }: { height?: number; count?:
   const still = useReducedMotion();
   return (
     <Animated.View
+      accessible
       role="progressbar"
       aria-label={t('common.loading')}
       style={[styles.stack, !still && pulse]}

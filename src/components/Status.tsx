@@ -1,9 +1,9 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useErrorText } from '@/hooks/useErrorText';
 import { corners, space, useColors, type Tone } from '@/theme';
 import { Column, Line } from './Flex';
 import { Icon, type IconName } from './Icon';
+import { Spoken } from './Spoken';
 import { Label, Note, Small } from './Type';
 
 export function Pill({ label, tone, icon }: { label: string; tone: Tone; icon?: IconName }) {
@@ -33,14 +33,10 @@ interface CalloutProps {
   icon: IconName;
   text: string;
   title?: string;
-  children?: ReactNode;
 }
 
-export function Callout({ tone, icon, text, title, children }: CalloutProps) {
+export function Callout({ tone, icon, text, title }: CalloutProps) {
   const colors = useColors();
-  useEffect(() => {
-    if (tone === 'bad') AccessibilityInfo.announceForAccessibility(text);
-  }, [tone, text]);
   return (
     <Line
       top
@@ -52,7 +48,7 @@ export function Callout({ tone, icon, text, title, children }: CalloutProps) {
       <Column gap="xs" grow>
         {title ? <Label>{title}</Label> : null}
         <Note quiet={false}>{text}</Note>
-        {children}
+        {tone === 'bad' && <Spoken text={text} atOnce />}
       </Column>
     </Line>
   );

@@ -1,6 +1,7 @@
 import { StyleSheet, type TextProps } from 'react-native';
 import { Text } from 'react-native-paper';
-import { useColors, type Tone } from '@/theme';
+import { LARGEST_TEXT_SCALE, useColors, type Tone } from '@/theme';
+import { Spoken } from './Spoken';
 
 interface TypeProps extends TextProps {
   quiet?: boolean;
@@ -26,13 +27,16 @@ const typeOf = (variant: Variant, preset: TypeProps = {}) =>
     const { quiet, tone, centred, firm, style, children, ...props } = { ...preset, ...given };
     const colors = useColors();
     const color = colors[tone ?? (quiet ? 'onSurfaceVariant' : 'onSurface')];
+    const isAlert = props.role === 'alert';
     return (
       <Text
+        maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
         {...props}
         variant={variant}
         style={[{ color, flexShrink: firm ? 0 : 1, minWidth: 0 }, centred && styles.centred, style]}
       >
         {children}
+        {(isAlert || props['aria-live']) && <Spoken text={String(children)} atOnce={isAlert} />}
       </Text>
     );
   };

@@ -9,6 +9,8 @@ export function usePageWidth(most: number = Infinity): number {
   return Math.min(most, width >= sizes.wideFrom ? width - sizes.drawer : width);
 }
 
+export const useRoomForAside = (): boolean => usePageWidth() >= sizes.sheet + sizes.aside;
+
 const NARROWEST_CARD = 330;
 
 export const useCardColumns = (): number =>

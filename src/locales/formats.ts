@@ -1,4 +1,5 @@
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { isThisYear } from 'date-fns/isThisYear';
 import type { Language } from '@domain/accounts/user';
 import type { StayDates } from '@domain/bookings/stayRules';
 import type { Instant, StayDate } from '@domain/dates';
@@ -6,8 +7,10 @@ import { formatMoney } from '@domain/money/amounts';
 import type { Currency } from '@domain/money/currencies';
 import { packOf } from './index';
 
+const KM_PER_MILE = 1.609344;
+
 export function formatsFor(language: Language, locale: string) {
-  const { countries, dates } = packOf(language);
+  const { countries, currencies, dates } = packOf(language);
   const formatter = (options: Intl.DateTimeFormatOptions) => {
     let format: Intl.DateTimeFormat | undefined;
     return (moment: string | number) =>
@@ -20,6 +23,8 @@ export function formatsFor(language: Language, locale: string) {
   const month = zoneless({ month: 'long', year: 'numeric' });
   const monthLetter = zoneless({ month: 'narrow' });
   const clock = zoneless({ hour: 'numeric', minute: '2-digit' });
+  const dayAndTime = { day: 'numeric', month: 'short', hour: 'numeric', minute: '2-digit' } as const;
+  const [thisYear, anotherYear] = [formatter(dayAndTime), formatter({ ...dayAndTime, year: 'numeric' })];
   const numbers = new Intl.NumberFormat(locale, { maximumFractionDigits: 1 });
   const ratings = new Intl.NumberFormat(locale, { minimumFractionDigits: 1, maximumFractionDigits: 2 });
 
@@ -38,13 +43,16 @@ export function formatsFor(language: Language, locale: string) {
     month: (value: string) => month(`${value}-01`),
     monthLetter: (value: string) => monthLetter(`${value}-01`),
     hour: (hour: number, minute = 0) => clock(Date.UTC(2000, 0, 1, hour, minute)),
-    moment: formatter({ day: 'numeric', month: 'short', hour: 'numeric', minute: '2-digit' }),
+    moment: (moment: Instant) => (isThisYear(moment) ? thisYear : anotherYear)(moment),
     ago: (moment: Instant | number) =>
       formatDistanceStrict(Math.min(+new Date(moment), Date.now() - 1_000), Date.now(), {
         addSuffix: true,
         locale: dates,
       }),
     country: (code: string) => countries[code] ?? code,
+    currency: (code: Currency) => currencies[code] ?? code,
+    distance: (km: number) =>
+      /-(US|GB)\b/.test(locale) ? `${numbers.format(km / KM_PER_MILE)} mi` : `${numbers.format(km)} km`,
   };
 }
 

@@ -1,10 +1,13 @@
-import './plurals';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import type { Language } from '@domain/accounts/user';
 import english from './packs/en';
+import './plurals';
 
-type Pack = Pick<typeof english, 'dates'> & { text: object; countries: Record<string, string> };
+type Pack = Pick<typeof english, 'dates'> & { text: object } & Record<
+    'countries' | 'currencies',
+    Record<string, string>
+  >;
 
 const loaders: Record<Language, () => Promise<{ default: Pack }>> = {
   en: async () => ({ default: english }),

@@ -4,8 +4,9 @@ import { createElement, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { User } from '@domain/accounts/user';
 import { Action } from '@/components/Action';
-import { Screen } from '@/components/layouts/Screen';
 import { Empty, Loaded } from '@/components/Loaded';
+import { Screen } from '@/components/layouts/Screen';
+import { useOnline } from '@/stores/network';
 import { useSession } from '@/stores/session';
 
 type Members = typeof import('./members');
@@ -27,6 +28,12 @@ export function useMemberScreens() {
     retry: true,
     retryDelay: 3_000,
   }).data;
+}
+
+/** Whether a public screen should wait for its member parts, which would otherwise push it about as they come. */
+export function useMemberOnTheWay(): boolean {
+  const [{ uid, user }, members, online] = [useSession(), useMemberScreens(), useOnline()];
+  return uid !== null && online && !(user && members);
 }
 
 /** A part of a public screen that only members see. */

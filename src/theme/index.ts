@@ -9,9 +9,13 @@ export const sizes = {
   drawer: 280,
   page: 720,
   widePage: 1040,
+  aside: 390,
   sheet: 520,
   wideFrom: 1000,
 } as const;
+
+/** iOS goes up to 3.6 times, at which a header and a footer leave no room for the page. */
+export const LARGEST_TEXT_SCALE = 2;
 
 /** Out of sight and out of the keyboard's reach, with its layout kept. */
 export const invisibleOnWeb = Platform.select({ web: { visibility: 'hidden' } as ViewStyle });

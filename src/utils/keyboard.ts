@@ -11,3 +11,15 @@ export const onSpaceBar = (press: () => void): object =>
         },
       }
     : {};
+
+/** At a computer Enter sends, and Shift+Enter makes a new line. On a touch screen Enter is left alone. */
+export const onEnterKey = (send: () => void): object =>
+  Platform.OS === 'web' && matchMedia('(pointer: fine)').matches
+    ? {
+        onKeyPress({ nativeEvent: event }: { nativeEvent: KeyboardEvent }) {
+          if (event.key !== 'Enter' || event.shiftKey || event.isComposing) return;
+          event.preventDefault();
+          send();
+        },
+      }
+    : {};

@@ -131,7 +131,7 @@ test('no screen of the console breaks WCAG 2.2 AA, in either theme', async ({ op
     payouts: [desk, '/payouts', 'Host’s share'],
     books: [desk, '/books', 'Donations'],
     catalogue: [desk, '/catalogue', 'Marigold Books', 'New offer'],
-    audit: [desk, '/audit', 'inspectBooking'],
+    audit: [desk, '/audit', 'Booking opened'],
     '[...unknown]': [desk, '/no/such/page', 'There’s nothing at this link'],
   });
 });

@@ -144,7 +144,7 @@ test('a guest asks, an agent replies and refunds, and the guest sees the refund 
   await see(desk, 'Robin');
   await seeNo(desk, 'Wren');
   await tap(desk, 'Audit log');
-  await see(desk, 'refundAsStaff');
+  await see(desk, 'Refund made');
   await backstage.setStaffRole(world.ctx, agent.email, false);
   await see(desk, 'This account is not staff');
 });

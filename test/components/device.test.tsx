@@ -1,9 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { Asset } from 'expo-asset';
+import { createEventInCalendarAsync } from 'expo-calendar/legacy';
 import { File, Paths } from 'expo-file-system';
+import { getCurrentPositionAsync } from 'expo-location';
 import { shareAsync } from 'expo-sharing';
-import { Platform } from 'react-native';
-import { fire, launch, stored, t, tap, wait } from './support/app';
+import { AccessibilityInfo, Platform } from 'react-native';
+import { fire, launch, moveApp, stored, t, tap, wait } from './support/app';
 import { mapView, phone, webView } from './support/phone';
 import { inputsOf, server } from './support/server';
 
@@ -73,6 +75,7 @@ describe('the map', () => {
   test.each([
     ['drag', 'Marker', 'dragEnd'],
     ['tap', 'MapView', 'press'],
+    ['tap on a named place', 'MapView', 'poiClick'],
   ])('lets a host move the pin with a %s', async (_, target, event) => {
     await launch('/host/listings/loft?step=address');
     const coordinate = { latitude: 52.501, longitude: 13.399 };
@@ -104,11 +107,55 @@ describe('location', () => {
     expect(screen.queryByText(t('explore.nearMe'))).toBeNull();
   });
 
-  test('when denied, a link to "near me" says what to do', async () => {
+  test('when denied, a link to "near me" says what to do, and does not ask again by itself', async () => {
     phone.location.status = 'denied';
     await launch('/search?near=1');
     expect(screen.getByText(t('results.lostWhy'))).toBeVisible();
+    await moveApp('background');
+    await moveApp('active');
+    expect(getCurrentPositionAsync).toHaveBeenCalledTimes(1);
   });
+});
+
+describe('a trip goes into the calendar', () => {
+  async function addOn(version) {
+    jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version);
+    await launch('/trips/trip1');
+    await tap(t('booking.addToCalendar'));
+  }
+
+  test('as its days under a neutral name, without access to the calendar', async () => {
+    await addOn('17.0');
+    expect(createEventInCalendarAsync.mock.calls).toEqual([
+      [
+        {
+          title: 'Travel accommodation',
+          allDay: true,
+          startDate: new Date(2027, 5, 20, 12),
+          endDate: new Date(2027, 5, 23, 12),
+        },
+      ],
+    ]);
+  });
+
+  test('unless iOS 16 is denied access, which the app says', async () => {
+    await addOn('16.7');
+    const denied = Platform.OS === 'ios';
+    expect(createEventInCalendarAsync).toHaveBeenCalledTimes(denied ? 0 : 1);
+    expect(screen.queryAllByText(t('booking.calendarDenied'))).toHaveLength(denied ? 1 : 0);
+  });
+});
+
+test('a screen reader is told of a field’s error, and of a value that changes', async () => {
+  await launch('/host/listings/loft?step=capacity');
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([]);
+  await tap(t('common.more', { title: t('editor.beds') }));
+  await tap(t('steps.price'), 'tab');
+  await fire(screen.getByLabelText(t('editor.nightly')), 'changeText', '1.234');
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([
+    ['2'],
+    [t('faults.amount_ambiguous')],
+  ]);
 });
 
 describe('an invoice', () => {
@@ -137,7 +184,7 @@ describe('an invoice', () => {
 
 test.each([
   ['an invoice', '/invoices/invoice1', 'invoices.download', 'application/pdf', '%PDF-1.7'],
-  ['a calendar event', '/trips/trip1', 'booking.addToCalendar', 'text/calendar', 'BEGIN:VCALENDAR'],
+
   ['my data', '/profile/privacy', 'privacy.download', 'application/json', '{"email":"sam@example.com"}'],
 ])('the share sheet gets %s as a file', async (_, link, action, mimeType, content) => {
   await launch(link);

@@ -24,7 +24,7 @@ const routes = {
   'invoices/[id]': ['/invoices/invoice1', 'INV-1'],
   'inbox/index': ['/inbox', /The key is under the mat/],
   'inbox/[id]': ['/inbox/thread1', 'The key is under the mat.'],
-  'host/index': ['/host', /1 live listing/],
+  'host/index': ['/host', 'live listing'],
   'host/reservations': ['/host/reservations', /Robin/],
   'host/earnings': ['/host/earnings', LOFT],
   'host/listings/index': ['/host/listings', LOFT],

@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { describe, expect, test } from 'vitest';
 import { errorCodes } from '@domain/errors';
+import { operations } from '@domain/operations';
 
 const [APP, WORDS, CONSOLE] = ['src/locales', 'domain/words', 'console/locales'];
 // Only the English forms mark a plural: `points_too_few` is an ordinary key.
@@ -90,6 +91,15 @@ test.each([
   expect([...literals, ...prefixes]).not.toEqual([]);
   expect(literals.filter((key) => !keys.includes(key))).toEqual([]);
   expect(prefixes.filter((prefix) => !keys.some((key) => key.startsWith(prefix)))).toEqual([]);
+});
+
+test('every staff action has a name in the audit log', () => {
+  const keys = englishKeys(CONSOLE);
+  const audited = Object.keys(operations).filter(
+    (name) => operations[name].who === 'staff' && operations[name].perHour,
+  );
+  expect(audited).toContain('refundAsStaff');
+  expect(audited.filter((name) => !keys.includes(`auditActions.${name}`))).toEqual([]);
 });
 
 test('every error code has a message', () => {

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isBeingAccepted, type Booking } from '@domain/bookings/booking';
 import { DAY } from '@domain/dates';
@@ -6,6 +7,7 @@ import { useNow } from '@/hooks/useNow';
 import { act, useTask } from '@/hooks/useOperation';
 import { flash } from '@/utils/flash';
 import { Action } from '../Action';
+import { ConfirmSheet } from '../ConfirmSheet';
 import { Line } from '../Flex';
 import { Callout, Pill } from '../Status';
 
@@ -20,8 +22,9 @@ export function Countdown({ booking, skew }: { booking: Booking; skew: number })
 export function RequestAnswer({ booking }: { booking: Booking }) {
   const { t } = useTranslation();
   const errorText = useErrorText();
+  const [declining, setDeclining] = useState(false);
   // The request leaves the screen once it is settled, whichever way, so the outcome is flashed.
-  const answer = useTask((accept: boolean) =>
+  const answer = (accept: boolean) =>
     act('answerRequest', { bookingId: booking.id, accept }).then(
       ({ booking: { timeline } }) => {
         const type = timeline.at(-1)?.type ?? 'requested';
@@ -29,8 +32,8 @@ export function RequestAnswer({ booking }: { booking: Booking }) {
           flash(t(`events.${type}`), type === 'capture_failed' ? 'danger' : 'success');
       },
       (error) => flash(errorText(error), 'danger'),
-    ),
-  );
+    );
+  const accepting = useTask(() => answer(true));
   if (isBeingAccepted(booking))
     return <Callout tone="waiting" icon="timer-sand" text={t('requests.charging')} />;
   return (
@@ -40,10 +43,20 @@ export function RequestAnswer({ booking }: { booking: Booking }) {
         online
         look="outlined"
         label={t('requests.decline')}
-        disabled={answer.busy}
-        onPress={() => answer.run(false)}
+        disabled={accepting.busy}
+        onPress={() => setDeclining(true)}
       />
-      <Action grow online label={t('requests.accept')} busy={answer.busy} onPress={() => answer.run(true)} />
+      <Action grow online label={t('requests.accept')} busy={accepting.busy} onPress={accepting.run} />
+      {declining && (
+        <ConfirmSheet
+          danger
+          title={t('requests.declineQuestion')}
+          text={t('requests.declineEffects')}
+          action={t('requests.declineConfirm')}
+          onConfirm={() => answer(false)}
+          onClose={() => setDeclining(false)}
+        />
+      )}
     </Line>
   );
 }

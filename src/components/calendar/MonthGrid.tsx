@@ -2,24 +2,10 @@ import { createContext, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Calendar, type DateData } from 'react-native-calendars';
 import { TouchableRipple } from 'react-native-paper';
-import type { StayDate } from '@domain/dates';
 import { useFormat } from '@/hooks/useFormat';
-import { corners, sizes, useColors, type Tone } from '@/theme';
+import { corners, sizes, useColors } from '@/theme';
 import { Body } from '../Type';
-
-export interface DayLook {
-  disabled?: boolean;
-  struck?: boolean;
-  chosen?: 'end' | 'between';
-  tone?: Tone;
-  /** Read out after the date. */
-  note?: string;
-}
-
-export interface Days {
-  lookOf(date: StayDate): DayLook;
-  onPress(date: StayDate): void;
-}
+import type { Days } from './days';
 
 const DaysContext = createContext<Days | null>(null);
 const NoHeader = () => null;
@@ -30,17 +16,11 @@ function Day({ date }: { date?: DateData }) {
   const days = use(DaysContext);
   if (!date || !days) return null;
   const { disabled, struck, chosen, tone, note } = days.lookOf(date.dateString);
-  const backgroundColor = chosen
-    ? chosen === 'end'
-      ? colors.primary
-      : colors.primaryContainer
-    : tone && colors.tints[tone];
-  const color =
-    chosen === 'end'
-      ? colors.onPrimary
-      : disabled && !chosen
-        ? colors.onSurfaceDisabled
-        : colors[tone && !chosen ? tone : 'onSurface'];
+  const [backgroundColor, color] = !chosen
+    ? [tone && colors.tints[tone], disabled ? colors.onSurfaceDisabled : colors[tone ?? 'onSurface']]
+    : chosen === 'between'
+      ? [colors.primaryContainer, colors.onSurface]
+      : [colors.primary, colors.onPrimary];
   return (
     <TouchableRipple
       role="button"
@@ -48,7 +28,7 @@ function Day({ date }: { date?: DateData }) {
       disabled={disabled}
       borderless
       onPress={() => days.onPress(date.dateString)}
-      style={[styles.day, { backgroundColor }]}
+      style={[styles.day, styles[chosen ?? 'only'], { backgroundColor }]}
     >
       <Body maxFontSizeMultiplier={1.5} style={[{ color }, struck && styles.struck]}>
         {date.day}
@@ -84,7 +64,10 @@ const styles = StyleSheet.create({
     height: sizes.touch,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: corners.control,
   },
+  only: { borderRadius: corners.control },
+  first: { borderTopLeftRadius: corners.control, borderBottomLeftRadius: corners.control },
+  between: { borderRadius: 0 },
+  last: { borderTopRightRadius: corners.control, borderBottomRightRadius: corners.control },
   struck: { textDecorationLine: 'line-through' },
 });

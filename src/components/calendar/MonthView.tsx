@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { monthOf, plusDays } from '@domain/dates';
 import { useFormat } from '@/hooks/useFormat';
-import { sizes } from '@/theme';
+import { sizes, space } from '@/theme';
 import { IconAction } from '../Action';
 import { Column, Line } from '../Flex';
-import { lazyPart } from '../lazyPart';
 import { Skeleton } from '../Skeleton';
 import { Small, Strong } from '../Type';
-import type { Days } from './MonthGrid';
+import { lazyPart } from '../lazyPart';
+import type { Days } from './days';
 
 const MonthGrid = lazyPart(() => import('./MonthGrid'));
 
@@ -30,7 +30,7 @@ export function MonthView({ month, firstMonth, lastMonth, onMonthChange, ...days
   const format = useFormat();
   const turn = (offset: number) => onMonthChange(monthOf(plusDays(`${month}-15`, offset)));
   return (
-    <Column gap="xs">
+    <Column gap="xs" style={styles.month}>
       <Line spread>
         <IconAction
           icon="chevron-left"
@@ -65,5 +65,7 @@ export function MonthView({ month, firstMonth, lastMonth, onMonthChange, ...days
 }
 
 const styles = StyleSheet.create({
+  // Reaches into the padding around it, to keep the days wide enough for a thumb on a small phone.
+  month: { marginHorizontal: -space.m },
   grid: { minHeight: SIX_WEEKS },
 });

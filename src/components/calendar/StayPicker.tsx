@@ -7,8 +7,8 @@ import { useFormat } from '@/hooks/useFormat';
 import { Action } from '../Action';
 import { Column, Line } from '../Flex';
 import { Note } from '../Type';
-import type { DayLook } from './MonthGrid';
 import { MonthView } from './MonthView';
+import { placeInRange, type DayLook } from './days';
 
 interface StayPickerProps {
   value: StayDates | null;
@@ -31,16 +31,12 @@ export function StayPicker({ value, onChange, rules, taken, clock }: StayPickerP
 
   function lookOf(day: StayDate): DayLook {
     const disabled = start && day > start ? !fits(start, day) : !fits(day, plusDays(day, rules.minNights));
-    if (day === (start ?? value?.checkIn)) return { disabled, chosen: 'end', note: t('invoice.checkIn') };
-    if (day === value?.checkOut) return { disabled, chosen: 'end', note: t('invoice.checkOut') };
+    const first = start ?? value?.checkIn;
+    const chosen = first ? placeInRange(day, first, value?.checkOut ?? first) : undefined;
+    if (day === first) return { disabled, chosen, note: t('invoice.checkIn') };
+    if (chosen === 'last') return { disabled, chosen, note: t('invoice.checkOut') };
     const struck = disabled && taken.some((range) => holdsNight(range, day));
-    const between = value && value.checkIn < day && day < value.checkOut;
-    return {
-      disabled,
-      struck,
-      chosen: between ? 'between' : undefined,
-      note: struck ? t('dates.taken') : undefined,
-    };
+    return { disabled, struck, chosen, note: struck ? t('dates.taken') : undefined };
   }
 
   function choose(day: StayDate | null) {

@@ -6,6 +6,7 @@ export function Meter({ label, share }: { label: string; share: number }) {
   const percent = Math.round(100 * share);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -8,10 +8,10 @@ import { useMemberScreens } from '@/screens/membersOnly';
 import { usePreferences } from '@/stores/preferences';
 import { useActivity, useSession } from '@/stores/session';
 import { DrawerShell, type DrawerEntry } from './DrawerShell';
+import { HeaderEnd } from './Header';
 import { HeaderTools } from './HeaderTools';
 import { LockGate } from './LockGate';
 import { Providers } from './Providers';
-import { HeaderEnd } from './Screen';
 
 const headerEnd = (isTopLevel: boolean) => <HeaderTools isTopLevel={isTopLevel} />;
 

@@ -1,14 +1,12 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { usePathname } from 'expo-router';
 import { Drawer, useDrawerStatus } from 'expo-router/drawer';
-
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWide } from '@/hooks/useWide';
-
 import { corners, sizes, space, useColors } from '@/theme';
 import { goToTop } from '@/utils/navigation';
 import { Column, Line } from '../Flex';
@@ -38,13 +36,17 @@ interface MenuProps extends DrawerShellProps {
 const Menu = memo(function Menu({ subtitle, entries, currentPath, hidden, close }: MenuProps) {
   const { t } = useTranslation();
   const colors = useColors();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, bottom, left } = useSafeAreaInsets();
   const open = (path: string) => {
     close();
     if (path !== currentPath) goToTop(path);
   };
   return (
-    <ScrollView role="navigation" aria-hidden={hidden} contentContainerStyle={{ paddingBottom: bottom }}>
+    <ScrollView
+      role="navigation"
+      aria-hidden={hidden}
+      contentContainerStyle={{ paddingBottom: bottom, paddingLeft: left }}
+    >
       <LinearGradient colors={colors.drawer} style={[styles.head, { paddingTop: top + space.l }]}>
         <Logo size={56} />
         <Headline style={{ color: colors.onPicture }}>{t('appName')}</Headline>

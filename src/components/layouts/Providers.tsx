@@ -11,6 +11,7 @@ import { useStartUp } from '@/hooks/useStartUp';
 import { queryClient } from '@/services/cache.service';
 import { usePreferences } from '@/stores/preferences';
 import { darkTheme, lightTheme } from '@/theme';
+import '@/theme/page.css';
 import { Icon, type IconName } from '../Icon';
 import { Empty } from '../Loaded';
 import { FlashOutlet } from './FlashOutlet';

@@ -1,30 +1,18 @@
-import { LinearGradient } from 'expo-linear-gradient';
-import { useIsFocused, useNavigation } from 'expo-router';
-import { DrawerActions } from 'expo-router/react-navigation';
-import { createContext, memo, use, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useIsFocused } from 'expo-router';
+import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useWide } from '@/hooks/useWide';
 import { invisibleOnWeb, sizes, space, useColors } from '@/theme';
-import { goBack } from '@/utils/navigation';
-import { IconAction } from '../Action';
-import { Column, Line } from '../Flex';
-import { Small, Title } from '../Type';
+import { Column } from '../Flex';
+import { Header, type HeaderProps } from './Header';
 import { OfflineBanner } from './OfflineBanner';
 
-/** What a shell puts at the end of every header. */
-export const HeaderEnd = createContext<(isTopLevel: boolean) => ReactNode>(() => null);
-
-interface ScreenProps {
-  title: string;
-  subtitle?: string;
-  /** The screen above this one. Without it, the header opens the drawer. */
-  parent?: string;
-  actions?: ReactNode;
+interface ScreenProps extends HeaderProps {
   /** Stays put between the header and the content. */
   toolbar?: ReactNode;
   footer?: ReactNode;
+  /** A second column, with the footer at its foot. Give it only when `useRoomForAside` allows. */
+  aside?: ReactNode;
   /** For content that scrolls by itself. */
   fixed?: boolean;
   maxWidth?: number | '100%';
@@ -35,50 +23,10 @@ interface ScreenProps {
   children: ReactNode;
 }
 
-const Header = memo(function Header({
-  title,
-  subtitle,
-  parent,
-  actions,
-}: Pick<ScreenProps, 'title' | 'subtitle' | 'parent' | 'actions'>) {
-  const { t } = useTranslation();
-  const colors = useColors();
-  const { top } = useSafeAreaInsets();
-  const navigation = useNavigation();
-  const wide = useWide();
-  const end = use(HeaderEnd);
-  return (
-    <LinearGradient
-      colors={colors.header}
-      start={{ x: 0, y: 0 }}
-      end={{ x: 1, y: 0 }}
-      style={[styles.header, { paddingTop: top, borderColor: colors.hairline }]}
-    >
-      <Line gap="none" role="banner" style={styles.bar}>
-        {parent && <IconAction icon="arrow-left" label={t('common.back')} onPress={() => goBack(parent)} />}
-        {!parent && !wide && (
-          <IconAction
-            icon="menu"
-            label={t('common.menu')}
-            onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
-          />
-        )}
-        <Column gap="none" grow style={styles.titles}>
-          <Title tone="primary" numberOfLines={subtitle ? 1 : 2}>
-            {title}
-          </Title>
-          {subtitle ? <Small numberOfLines={1}>{subtitle}</Small> : null}
-        </Column>
-        {actions}
-        {end(!parent)}
-      </Line>
-    </LinearGradient>
-  );
-});
-
 export function Screen({
   toolbar,
   footer,
+  aside,
   fixed,
   maxWidth = sizes.page,
   savedAt,
@@ -90,6 +38,28 @@ export function Screen({
   const { bottom, left, right } = useSafeAreaInsets();
   const focused = useIsFocused();
   const page = [styles.page, { maxWidth }];
+  const scrolling = (content: ReactNode) => (
+    <ScrollView
+      key={scrollKey}
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[page, styles.content]}
+    >
+      {content}
+    </ScrollView>
+  );
+  const bar = footer && (
+    <View
+      style={[
+        styles.footer,
+        { backgroundColor: colors.card, borderColor: colors.hairline, paddingBottom: bottom },
+      ]}
+    >
+      <Column gap="s" style={[page, styles.footerContent]}>
+        {footer}
+      </Column>
+    </View>
+  );
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -101,30 +71,16 @@ export function Screen({
     >
       <Header {...header} />
       <OfflineBanner savedAt={savedAt} />
-      <View role="main" style={[styles.fill, !footer && { paddingBottom: bottom }]}>
-        {toolbar && <View style={page}>{toolbar}</View>}
-        {fixed ? (
-          <View style={[page, styles.fill]}>{children}</View>
-        ) : (
-          <ScrollView
-            key={scrollKey}
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[page, styles.content]}
-          >
-            {children}
-          </ScrollView>
-        )}
-        {footer && (
-          <View
-            style={[
-              styles.footer,
-              { backgroundColor: colors.card, borderColor: colors.hairline, paddingBottom: bottom },
-            ]}
-          >
-            <Column gap="s" style={[page, styles.footerContent]}>
-              {footer}
-            </Column>
+      <View role="main" style={styles.columns}>
+        <View style={[styles.fill, { paddingBottom: bar && !aside ? 0 : bottom }]}>
+          {toolbar && <View style={page}>{toolbar}</View>}
+          {fixed ? <View style={[page, styles.fill]}>{children}</View> : scrolling(children)}
+          {!aside && bar}
+        </View>
+        {aside && (
+          <View style={[styles.aside, { borderColor: colors.hairline, paddingBottom: bar ? 0 : bottom }]}>
+            {scrolling(aside)}
+            {bar}
           </View>
         )}
       </View>
@@ -134,9 +90,8 @@ export function Screen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  header: { borderBottomWidth: 1 },
-  bar: { minHeight: sizes.header, paddingHorizontal: space.s },
-  titles: { paddingHorizontal: space.s },
+  columns: { flex: 1, flexDirection: 'row' },
+  aside: { width: sizes.aside, borderLeftWidth: 1 },
   page: { width: '100%', alignSelf: 'center' },
   content: { flexGrow: 1, padding: space.l, gap: space.l },
   footer: { borderTopWidth: 1 },

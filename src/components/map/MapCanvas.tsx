@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { Fragment, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, { Circle, Marker, type BoundingBox, type LatLng, type Region } from 'react-native-maps';
 import { useTheme } from 'react-native-paper';
@@ -82,30 +82,34 @@ export function MapCanvas({
       moveOnMarkerPress={false}
       onTouchStart={() => (touched.current = true)}
       onPress={choose}
+      onPoiClick={choose}
       onMapReady={reportFirstView}
       onRegionChangeComplete={(region) => onViewChange?.(boundsOf(region), touched.current)}
       style={styles.map}
     >
-      {area && (
-        <Circle
-          center={toLatLng(area)}
-          radius={AREA_RADIUS_KM * 1_000}
-          fillColor={colors.area}
-          strokeColor={colors.primary}
-        />
-      )}
-      {pin && <Marker coordinate={toLatLng(pin)} draggable={Boolean(onPressPoint)} onDragEnd={choose} />}
-      {markers?.map((marker) => (
-        <Marker
-          key={markerKey(marker)}
-          coordinate={toLatLng(marker)}
-          anchor={{ x: 0.5, y: 0.5 }}
-          accessibilityLabel={marker.label}
-          onPress={marker.onPress}
-        >
-          <MarkerBubble marker={marker} />
-        </Marker>
-      ))}
+      {/* Android's map loses track of a shape that is put in before another, so they are only ever added together. */}
+      <Fragment key={[Boolean(area), markers?.map(markerKey)].join()}>
+        {area && (
+          <Circle
+            center={toLatLng(area)}
+            radius={AREA_RADIUS_KM * 1_000}
+            fillColor={colors.area}
+            strokeColor={colors.primary}
+          />
+        )}
+        {pin && <Marker coordinate={toLatLng(pin)} draggable={Boolean(onPressPoint)} onDragEnd={choose} />}
+        {markers?.map((marker) => (
+          <Marker
+            key={markerKey(marker)}
+            coordinate={toLatLng(marker)}
+            anchor={{ x: 0.5, y: 0.5 }}
+            accessibilityLabel={marker.label}
+            onPress={marker.onPress}
+          >
+            <MarkerBubble marker={marker} />
+          </Marker>
+        ))}
+      </Fragment>
     </MapView>
   );
 }

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput } from 'react-native';
+import { Platform, StyleSheet, TextInput } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { limits } from '@domain/limits';
 import { useUnsentText } from '@/stores/history';
 import { useOnline } from '@/stores/network';
-import { corners, sizes, space, useColors } from '@/theme';
+import { corners, LARGEST_TEXT_SCALE, sizes, space, useColors } from '@/theme';
+import { onEnterKey } from '@/utils/keyboard';
 import { IconAction } from '../Action';
 import { Line } from '../Flex';
 import { Small } from '../Type';
@@ -23,6 +24,8 @@ export function Composer({ threadId, busy, onSend }: ComposerProps) {
   const setText = (typed: string) => useUnsentText.setState({ [threadId]: typed });
   const body = text.trim();
   const tooLong = body.length > limits.message;
+  const ready = body !== '' && !tooLong && online && !busy;
+  const send = () => ready && onSend(body, () => setText(''));
   return (
     <>
       {tooLong && (
@@ -33,6 +36,9 @@ export function Composer({ threadId, busy, onSend }: ComposerProps) {
       <Line>
         <TextInput
           multiline
+          numberOfLines={Platform.select({ web: 1 })}
+          maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
+          {...onEnterKey(send)}
           aria-label={t('inbox.message')}
           placeholder={t('inbox.message')}
           placeholderTextColor={colors.onSurfaceVariant}
@@ -40,13 +46,7 @@ export function Composer({ threadId, busy, onSend }: ComposerProps) {
           onChangeText={setText}
           style={[styles.input, fonts.bodyLarge, { color: colors.onSurface, borderColor: colors.outline }]}
         />
-        <IconAction
-          look="contained"
-          icon="send"
-          label={t('inbox.send')}
-          disabled={!body || tooLong || !online || busy}
-          onPress={() => onSend(body, () => setText(''))}
-        />
+        <IconAction look="contained" icon="send" label={t('inbox.send')} disabled={!ready} onPress={send} />
       </Line>
     </>
   );

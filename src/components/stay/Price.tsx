@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { convert, exponentOf, type Money } from '@domain/money/currencies';
 import { linesOf, type Quote } from '@domain/money/quote';
@@ -26,9 +27,9 @@ export function AmountLine({ label, amount, currency, bold }: Money & { label: s
   const format = useFormat();
   const Text = bold ? Bold : Body;
   return (
-    <Line spread top testID="amount-line">
+    <Line wrap testID="amount-line" style={styles.line}>
       <Text>{label}</Text>
-      <Text firm>{format.money(amount, currency, true)}</Text>
+      <Text style={styles.amount}>{format.money(amount, currency, true)}</Text>
     </Line>
   );
 }
@@ -53,3 +54,8 @@ export function PriceBreakdown({ quote }: { quote: Quote }) {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  line: { rowGap: 0 },
+  amount: { marginLeft: 'auto' },
+});

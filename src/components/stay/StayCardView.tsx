@@ -33,7 +33,8 @@ export function StayCardView({ card, from, params, knownSaved }: StayCardViewPro
   const { t } = useTranslation();
   const format = useFormat();
   const colors = useColors();
-  const distance = from && t('stay.distance', { km: format.number(distanceKm(from, centreOf(card))) });
+  const distance =
+    from && t('stay.distance', { distance: format.distance(distanceKm(from, centreOf(card))) });
   const open = () => {
     useTappedCard.setState({ card });
     router.push({ pathname: '/stays/[id]', params: { ...params, id: card.id } });

@@ -6,15 +6,16 @@ import { useFormat } from '@/hooks/useFormat';
 import { Section } from '../Card';
 import { Column, Line } from '../Flex';
 import { Icon } from '../Icon';
-import { MapInset } from '../map/MapInset';
+import { LongText } from '../LongText';
 import { Row } from '../Row';
 import { Pill } from '../Status';
 import { Body, Headline, Note, Small } from '../Type';
+import { MapInset } from '../map/MapInset';
 import { Gallery } from './Gallery';
-import { amenityIcons } from './icons';
 import { LawNotice } from './Notices';
 import { Rating } from './Rating';
 import { HouseRules, Tips } from './Tips';
+import { amenityIcons } from './icons';
 
 export function StayHeading({ card, photos }: { card: StayCard; photos?: string[] }) {
   const { t } = useTranslation();
@@ -58,7 +59,7 @@ export function StayOverview({ listing }: { listing: Listing }) {
             label={listing.instantBook ? t('stay.instant') : t('stay.onRequest')}
           />
         </Line>
-        {listing.description ? <Body>{listing.description}</Body> : null}
+        {listing.description ? <LongText text={listing.description} /> : null}
         {listing.accessNotes ? (
           <Row icon="wheelchair-accessibility" title={t('stay.access')} detail={listing.accessNotes} />
         ) : null}
@@ -100,5 +101,5 @@ export function StaySurroundings({ listing, withMap = true }: { listing: Listing
 }
 
 const styles = StyleSheet.create({
-  amenity: { width: '47%', minWidth: 140 },
+  amenity: { minWidth: '47%', maxWidth: '100%' },
 });

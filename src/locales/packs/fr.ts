@@ -1,6 +1,7 @@
 import { fr as dates } from 'date-fns/locale/fr';
-import countries from '../countries/fr.json';
 import words from '@domain/words/fr.json';
+import countries from '../countries/fr.json';
+import currencies from '../currencies/fr.json';
 import text from '../fr.json';
 
-export default { text: { ...text, ...words }, dates, countries };
+export default { text: { ...text, ...words }, dates, countries, currencies };

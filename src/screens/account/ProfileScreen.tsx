@@ -3,22 +3,25 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { languages } from '@domain/accounts/user';
-import { currencyCodes, RATES_DATE } from '@domain/money/currencies';
+import { RATES_DATE } from '@domain/money/currencies';
 import { Card, Hero, Section } from '@/components/Card';
 import { Choice } from '@/components/Chips';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { CurrencySelect } from '@/components/CurrencySelect';
 import { HelpSheet } from '@/components/HelpSheet';
-import { memberPart, SignInPrompt } from '@/screens/membersOnly';
-import { Screen } from '@/components/layouts/Screen';
 import { Row } from '@/components/Row';
 import { Select } from '@/components/Select';
+import { Skeleton } from '@/components/Skeleton';
 import { Small } from '@/components/Type';
+import { Screen } from '@/components/layouts/Screen';
 import { useRuntime } from '@/config/runtime';
 import { useDisplayCurrency, useFormat } from '@/hooks/useFormat';
 import { useSignOut } from '@/hooks/useSignOut';
+import { memberPart, SignInPrompt } from '@/screens/membersOnly';
 import { call } from '@/services/calls.service';
 import { usePreferences } from '@/stores/preferences';
 import { useSession } from '@/stores/session';
+import { useMemberOnTheWay } from '../membersOnly';
 
 const Identity = memberPart((parts) => parts.Identity);
 const PayoutDetailsRow = memberPart((parts) => parts.PayoutDetailsRow);
@@ -47,12 +50,12 @@ function Display() {
         labelOf={(language) => t(`languages.${language}`)}
         onChange={(language) => prefer({ language })}
       />
-      <Select
+      <CurrencySelect
         icon="cash-multiple"
         title={t('profile.currency')}
         detail={t('profile.currencyDetail', { date: format.date(RATES_DATE) })}
         value={useDisplayCurrency()}
-        options={currencyCodes}
+
         onChange={(currency) => prefer({ currency })}
       />
     </Section>
@@ -67,6 +70,13 @@ export function ProfileScreen() {
   const [sheet, setSheet] = useState<'help' | 'everywhere' | null>(null);
   const close = () => setSheet(null);
   const signOut = useSignOut();
+  if (useMemberOnTheWay())
+    return (
+      <Screen title={t('profile.title')}>
+        <Skeleton height={240} />
+      </Screen>
+    );
+
   return (
     <Screen title={t('profile.title')}>
       <Hero>

@@ -1,13 +1,12 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TripGroup } from '@domain/bookings/lifecycle';
-import { GroupTabs } from '@/components/booking/GroupTabs';
-import { TripCard } from '@/components/booking/TripCard';
-import { Screen } from '@/components/layouts/Screen';
 import { Empty } from '@/components/Loaded';
 import { PagedList } from '@/components/Paged';
+import { GroupTabs } from '@/components/booking/GroupTabs';
+import { Screen } from '@/components/layouts/Screen';
 import { usePages } from '@/hooks/useOperation';
+import { byBookingId, HostedStayCard } from './HostedStayCard';
 
 export function ReservationsScreen() {
   const { t } = useTranslation();
@@ -17,7 +16,7 @@ export function ReservationsScreen() {
       <PagedList
         key={group}
         pages={usePages('listHostedStays', { group })}
-        keyOf={({ booking }) => booking.id}
+        keyOf={byBookingId}
         empty={
           <Empty
             icon="calendar-account-outline"
@@ -26,13 +25,7 @@ export function ReservationsScreen() {
           />
         }
       >
-        {({ booking, guest }) => (
-          <TripCard
-            booking={booking}
-            guestName={guest.name}
-            onPress={() => router.push(`/trips/${booking.id}`)}
-          />
-        )}
+        {(stay) => <HostedStayCard {...stay} />}
       </PagedList>
     </Screen>
   );

@@ -1,15 +1,35 @@
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { NoticeKind } from '@domain/messages/notice';
 import { Card } from '@/components/Card';
-import type { MemberProps } from '@/screens/membersOnly';
-import { Screen } from '@/components/layouts/Screen';
+import type { IconName } from '@/components/Icon';
 import { Empty, Loaded } from '@/components/Loaded';
 import { Row } from '@/components/Row';
+import { Label } from '@/components/Type';
+import { Screen } from '@/components/layouts/Screen';
 import { useFormat } from '@/hooks/useFormat';
 import { useInSight } from '@/hooks/useInSight';
+import type { MemberProps } from '@/screens/membersOnly';
 import { updateProfile } from '@/services/profile.service';
 import { useActivity } from '@/stores/session';
+
+const icons: Record<NoticeKind, IconName> = {
+  booking_confirmed: 'calendar-check-outline',
+  booking_received: 'calendar-check-outline',
+  booking_failed: 'calendar-alert-outline',
+  request_received: 'timer-sand',
+  request_declined: 'calendar-remove-outline',
+  request_expired: 'timer-off-outline',
+  request_withdrawn: 'calendar-remove-outline',
+  payment_failed: 'credit-card-off-outline',
+  cancelled: 'calendar-remove-outline',
+  refunded: 'cash-refund',
+  message: 'message-outline',
+  arrival: 'key-outline',
+  review: 'star-outline',
+  staff_alert: 'alert-outline',
+};
 
 export function NoticesScreen({ user }: MemberProps) {
   const { t } = useTranslation();
@@ -33,9 +53,16 @@ export function NoticesScreen({ user }: MemberProps) {
               {all.map(({ id, kind, detail, path, createdAt }) => (
                 <Row
                   key={id}
-                  icon={createdAt > seenBefore ? 'bell-badge' : 'bell-outline'}
+                  icon={icons[kind]}
+                  end={
+                    createdAt > seenBefore ? (
+                      <Label firm tone="primary">
+                        {t('notices.new')}
+                      </Label>
+                    ) : undefined
+                  }
                   title={t(`noticeKinds.${kind}`)}
-                  detail={[detail, format.ago(createdAt)].filter(Boolean).join(' · ')}
+                  detail={[detail, format.ago(createdAt)].filter(Boolean).join('\n')}
                   onPress={path === '/notices' ? undefined : () => router.push(path)}
                 />
               ))}

@@ -3,19 +3,20 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ResultOf } from '@domain/operations';
 import { IconAction } from '@/components/Action';
-import { OutOfSight } from '@/components/booking/PrivateTrips';
 import { EmergencyAdvice } from '@/components/HelpSheet';
-import type { MemberProps } from '@/screens/membersOnly';
-import { Screen } from '@/components/layouts/Screen';
 import { Loaded } from '@/components/Loaded';
-import { Composer } from '@/components/messages/Composer';
 import { ReportSheet } from '@/components/ReportSheet';
-import { Row, Toggle } from '@/components/Row';
+import { Row } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
 import { ErrorNote } from '@/components/Status';
+import { Toggle } from '@/components/Toggle';
 import { Note } from '@/components/Type';
+import { OutOfSight } from '@/components/booking/PrivateTrips';
+import { Screen } from '@/components/layouts/Screen';
+import { Composer } from '@/components/messages/Composer';
 import { useIsHidden } from '@/hooks/useInSight';
 import { useAct, useRead } from '@/hooks/useOperation';
+import type { MemberProps } from '@/screens/membersOnly';
 import { Conversation } from './Conversation';
 import { send } from './outbox';
 import { useThreadName } from './useThreadName';
@@ -85,7 +86,7 @@ export function ThreadScreen({ user }: MemberProps) {
     <Screen
       fixed
       title={useThreadName(thread)}
-      subtitle={thread?.title}
+      subtitle={thread?.title || undefined}
       parent="/inbox"
       actions={thread?.kind === 'booking' && <ThreadOptions thread={thread} />}
       footer={footer}

@@ -98,7 +98,6 @@ export const answers = {
     arrival: { ...draft.pin, address: draft.address, arrivalNotes: '' },
     now: NOW,
   },
-  getTripEvent: { ics: 'BEGIN:VCALENDAR' },
   listInvoices: { invoices: [] },
   openInvoice: { pdfUrl: '/invoice', number: 'INV-1', bookingId: 'trip1' },
   listThreads: page(thread),

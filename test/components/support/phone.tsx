@@ -16,6 +16,7 @@ export const resetPhone = () =>
     /** The size of each photo that is picked, by its address. */
     photos: {},
     document: null,
+    allowsCalendar: false,
     applePay: false,
     launchedByPush: null,
   });
@@ -82,10 +83,14 @@ export const libraries = {
     requestForegroundPermissionsAsync: async () => ({
       status: (phone.location.status = phone.location.answer),
     }),
-    async getCurrentPositionAsync() {
+    getCurrentPositionAsync: jest.fn(async () => {
       if (phone.location.status !== 'granted') throw new Error('Not allowed');
       return phone.location;
-    },
+    }),
+  },
+  calendar: {
+    requestCalendarPermissionsAsync: async () => ({ granted: phone.allowsCalendar }),
+    createEventInCalendarAsync: jest.fn(),
   },
   photoPicker: {
     async launchImageLibraryAsync() {

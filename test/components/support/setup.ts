@@ -6,6 +6,7 @@ jest.mock('firebase/auth', () => jest.requireActual('./server').firebase);
 jest.mock('firebase/firestore', () => jest.requireActual('./server').firebase);
 jest.mock('firebase/functions', () => jest.requireActual('./server').firebase);
 
+jest.mock('expo-calendar/legacy', () => jest.requireActual('./phone').libraries.calendar);
 jest.mock('expo-crypto', () => jest.requireActual('./phone').libraries.crypto);
 jest.mock('expo-document-picker', () => jest.requireActual('./phone').libraries.documentPicker);
 jest.mock('expo-image', () => jest.requireActual('./phone').libraries.image);
@@ -36,6 +37,8 @@ jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
   useReducedMotion: () => false,
 }));
+// Metro leaves a style sheet out of a phone's bundle.
+jest.mock('@/theme/page.css', () => ({}));
 // FlashList draws no row until it has been measured.
 jest.mock('@shopify/flash-list', () => ({ FlashList: jest.requireActual('react-native').FlatList }));
 

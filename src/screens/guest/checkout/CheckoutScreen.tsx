@@ -3,30 +3,30 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { paymentMethods, type PaymentMethod } from '@domain/bookings/booking';
-import { lastFreeCancellationDay, nightsOf, objectionTo, type StayDates } from '@domain/bookings/stayRules';
+import { nightsOf, objectionTo, type StayDates } from '@domain/bookings/stayRules';
 import { isRefusal } from '@domain/errors';
 import { limits } from '@domain/limits';
-import { pointsEarned, tripRedemption } from '@domain/money/points';
 import { makeQuote, NEUTRAL_DESCRIPTOR } from '@domain/money/quote';
 import type { StayView } from '@domain/operations/search';
 import { Action } from '@/components/Action';
 import { Card, Section } from '@/components/Card';
 import { Choice } from '@/components/Chips';
 import { Field } from '@/components/Field';
-import type { MemberProps } from '@/screens/membersOnly';
-import { Screen } from '@/components/layouts/Screen';
 import { Loaded } from '@/components/Loaded';
-import { Row, Toggle } from '@/components/Row';
 import { Callout, ErrorNote } from '@/components/Status';
-import { CancellationTerms, LawNotice } from '@/components/stay/Notices';
-import { PriceBreakdown } from '@/components/stay/Price';
-import { StayLine } from '@/components/stay/StayLine';
+import { Toggle } from '@/components/Toggle';
 import { Small } from '@/components/Type';
+import { Screen } from '@/components/layouts/Screen';
+import { LawNotice } from '@/components/stay/Notices';
+import { StayLine } from '@/components/stay/StayLine';
 import { useFormat } from '@/hooks/useFormat';
 import { useRead } from '@/hooks/useOperation';
+import { useRoomForAside } from '@/hooks/useWide';
+import type { MemberProps } from '@/screens/membersOnly';
 import { datesIn, guestsIn } from '../search/params';
 import { CardForm, cardFrom, emptyCard } from './CardForm';
 import { ChangeDates } from './ChangeDates';
+import { CheckoutPrice } from './CheckoutPrice';
 import { usePayment } from './usePayment';
 
 function Checkout({
@@ -38,6 +38,7 @@ function Checkout({
   const { listing, clock } = view;
   const { t } = useTranslation();
   const format = useFormat();
+  const roomy = useRoomForAside();
   // Fixed when the switch is turned on: the balance itself drops as soon as the points are held.
   const [pointsOffered, setPointsOffered] = useState(user.settings.redeemOnNextTrip ? user.pointsBalance : 0);
   const [method, setMethod] = useState<PaymentMethod>('card');
@@ -46,14 +47,20 @@ function Checkout({
   const card = useForm({ defaultValues: emptyCard });
 
   const quote = makeQuote(listing, nightsOf(dates), guests, pointsOffered);
-  const money = (amount: number) => format.money(amount, quote.currency);
-  const redemption = quote.pointsRedeemed
-    ? quote
-    : tripRedemption(user.pointsBalance, quote.subtotal, quote.currency);
   const payment = usePayment({ listingId: listing.id, ...dates, guests, note, keepPrivate }, quote);
   // Taken nights are left to the server: after a lost reply, the guest's own booking would look like a clash.
   const objection = objectionTo({ ...dates, guests }, listing, [], clock);
-  const total = money(quote.total);
+  const total = format.money(quote.total, quote.currency);
+  const price = (
+    <CheckoutPrice
+      view={view}
+      checkIn={dates.checkIn}
+      quote={quote}
+      balance={user.pointsBalance}
+      locked={payment.busy}
+      onOfferPoints={setPointsOffered}
+    />
+  );
 
   const footer = (
     <>
@@ -78,7 +85,12 @@ function Checkout({
   );
 
   return (
-    <Screen title={t('checkout.title')} parent={`/stays/${listing.id}`} footer={footer}>
+    <Screen
+      title={t('checkout.title')}
+      parent={`/stays/${listing.id}`}
+      footer={footer}
+      aside={roomy && price}
+    >
       <Card>
         <StayLine
           title={listing.title}
@@ -88,40 +100,7 @@ function Checkout({
         />
       </Card>
       <LawNotice countryCode={listing.countryCode} />
-      <Section title={t('stay.price')}>
-        <PriceBreakdown quote={quote} />
-        <Toggle
-          icon="star-four-points-outline"
-          title={t('checkout.redeem')}
-          disabled={!redemption.pointsRedeemed || payment.busy}
-          value={quote.pointsRedeemed > 0}
-          onChange={(on) => setPointsOffered(on ? user.pointsBalance : 0)}
-          detail={
-            redemption.pointsRedeemed
-              ? t('checkout.redeemDetail', {
-                  points: redemption.pointsRedeemed,
-                  amount: money(redemption.pointsDiscount),
-                })
-              : t('checkout.noPoints')
-          }
-        />
-        <Row
-          icon="hand-heart-outline"
-          title={t('checkout.donation', { amount: money(quote.ngoAmount) })}
-          detail={t('checkout.donationDetail')}
-        />
-        <Row
-          icon="gift-outline"
-          title={t('checkout.earn', {
-            count: pointsEarned(quote.subtotal, quote.currency, listing.kind).total,
-          })}
-        />
-        <CancellationTerms
-          checkIn={dates.checkIn}
-          city={listing.city}
-          isFree={clock.date <= lastFreeCancellationDay(dates.checkIn)}
-        />
-      </Section>
+      {!roomy && price}
       <Card>
         <Toggle
           icon="eye-off-outline"

@@ -2,18 +2,18 @@ import { useTranslation } from 'react-i18next';
 import { sumOf } from '@domain/money/amounts';
 import { convert, type Money } from '@domain/money/currencies';
 import { worthOfPoints } from '@domain/money/points';
+import type { ResultOf } from '@domain/operations';
 import { Card, Hero, Section } from '@/components/Card';
-import type { MemberProps } from '@/screens/membersOnly';
-import { Screen } from '@/components/layouts/Screen';
-import { Loaded } from '@/components/Loaded';
-import { byId, PagedRows } from '@/components/Paged';
+import { alongWith, Loaded } from '@/components/Loaded';
+import { byId, PagedRows, type Pages } from '@/components/Paged';
 import { Row } from '@/components/Row';
 import { SettingToggle } from '@/components/SettingToggle';
-import { Pill } from '@/components/Status';
 import { Body, Bold, Figure, Note } from '@/components/Type';
+import { Screen } from '@/components/layouts/Screen';
 import { useDisplayCurrency, useFormat } from '@/hooks/useFormat';
 import { useInSight } from '@/hooks/useInSight';
 import { usePages, useRead } from '@/hooks/useOperation';
+import type { MemberProps } from '@/screens/membersOnly';
 import { Cashback } from './Cashback';
 import { Vouchers } from './Vouchers';
 
@@ -38,11 +38,10 @@ function Given({ title, amounts }: { title: string; amounts: Money[] }) {
   );
 }
 
-function Ledger() {
+function Ledger({ pages }: { pages: Pages<ResultOf<'listPoints'>['items'][number]> }) {
   const { t } = useTranslation();
   const format = useFormat();
   const inSight = useInSight();
-  const pages = usePages('listPoints', {});
   return (
     <Section title={t('rewards.history')}>
       <PagedRows
@@ -73,11 +72,11 @@ export function RewardsScreen({ user: { pointsBalance } }: MemberProps) {
   const currency = useDisplayCurrency();
   const inSight = useInSight();
   const answer = useRead('getRewards', {});
+  const ledger = usePages('listPoints', {});
   const toCome = sumOf(answer.data?.toCome.filter(inSight) ?? [], ({ points }) => points);
   return (
     <Screen title={t('rewards.title')}>
       <Hero>
-        <Pill tone="info" icon="timer-sand" label={t('rewards.toCome', { points: toCome })} />
         <Figure>{t('rewards.points', { count: pointsBalance })}</Figure>
         <Body quiet>
           {t('rewards.worth', {
@@ -85,10 +84,17 @@ export function RewardsScreen({ user: { pointsBalance } }: MemberProps) {
           })}
         </Body>
       </Hero>
-      <Loaded answer={answer}>
+      <Loaded answer={alongWith(answer, ledger)}>
         {({ givenByMe, givenByAll }) => (
           <>
             <Card>
+              {toCome > 0 && (
+                <Row
+                  icon="timer-sand"
+                  title={t('rewards.toCome', { points: toCome })}
+                  detail={t('rewards.toComeWhen')}
+                />
+              )}
               <SettingToggle
                 setting="redeemOnNextTrip"
                 icon="bag-suitcase-outline"
@@ -96,7 +102,7 @@ export function RewardsScreen({ user: { pointsBalance } }: MemberProps) {
                 detail={t('rewards.nextTripDetail')}
               />
             </Card>
-            <Ledger />
+            <Ledger pages={ledger} />
             <Vouchers />
             <Cashback balance={pointsBalance} />
             <Section icon="hand-heart-outline" title={t('rewards.given')}>

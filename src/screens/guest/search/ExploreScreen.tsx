@@ -1,68 +1,33 @@
-import { router } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { refuse } from '@domain/errors';
 import type { Place } from '@domain/search/places';
 import type { Destination } from '@domain/search/search';
 import { Action } from '@/components/Action';
 import { Hero } from '@/components/Card';
-import { Chip } from '@/components/Chips';
-import { Line } from '@/components/Flex';
-import { Screen } from '@/components/layouts/Screen';
+import { Column, Line } from '@/components/Flex';
 import { Loaded } from '@/components/Loaded';
 import { Skeleton } from '@/components/Skeleton';
-import { Body, Greeting, Note, Title } from '@/components/Type';
+import { Body, Greeting, Title } from '@/components/Type';
+import { Screen } from '@/components/layouts/Screen';
 import { useErrorText } from '@/hooks/useErrorText';
-import { useFormat } from '@/hooks/useFormat';
 import { useRead, useTask } from '@/hooks/useOperation';
+import { usePageWidth } from '@/hooks/useWide';
 import { call } from '@/services/calls.service';
-import { useRecentSearches } from '@/stores/history';
-import { sizes } from '@/theme';
+import { sizes, space } from '@/theme';
 import { Destinations } from './Destinations';
-import { datesIn, definedIn, placeParams, type Params } from './params';
 import { PlaceField } from './PlaceField';
+import { Shortcuts } from './Shortcuts';
 import { TripChips } from './TripChips';
-import { useLocationPermission } from './usePosition';
-
-const showResults = (params: Params) => router.push({ pathname: '/search', params: definedIn(params) });
-
-function Shortcuts({ trip }: { trip: Params }) {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const { searches } = useRecentSearches();
-  const location = useLocationPermission();
-  return (
-    <Line wrap>
-      {location.status === 'granted' && (
-        <Chip
-          icon="near-me"
-          label={t('explore.nearMe')}
-          onPress={() => showResults({ ...trip, near: '1' })}
-        />
-      )}
-      {location.status === 'undetermined' && (
-        <Chip icon="crosshairs-gps" label={t('explore.askLocation')} onPress={location.ask} />
-      )}
-      {location.status === 'denied' && <Note>{t('explore.typeAPlace')}</Note>}
-      {searches.map((search) => {
-        const dates = datesIn(search);
-        return (
-          <Chip
-            key={search.place}
-            icon="history"
-            label={[search.place, dates && format.shortStay(dates)].filter(Boolean).join(' · ')}
-            onPress={() => showResults(search)}
-          />
-        );
-      })}
-    </Line>
-  );
-}
+import { placeParams, type Params } from './params';
+import { showResults } from './showResults';
 
 export function ExploreScreen() {
   const { t } = useTranslation();
   const errorText = useErrorText();
   const destinations = useRead('listDestinations', {});
+  const inOneRow = usePageWidth() > sizes.page;
   const [text, setText] = useState('');
   const [place, setPlace] = useState<Omit<Place, 'region'> | null>(null);
   const [trip, setTrip] = useState<Params>({});
@@ -103,18 +68,30 @@ export function ExploreScreen() {
       <Hero>
         <Greeting>{t('explore.greeting')}</Greeting>
         <Body quiet>{t('explore.promise')}</Body>
-        <PlaceField
-          text={text}
-          suggesting={!place && text.trim() !== '' && !search.error}
-          error={search.error && !place ? fault : undefined}
-          onType={type}
-          onChoose={choose}
-          onSubmit={() => search.run()}
-        />
-        <Line wrap>
-          <TripChips grow params={trip} onChange={setTrip} />
-        </Line>
-        <Action icon="magnify" label={t('common.search')} busy={search.busy} onPress={search.run} />
+        <Column style={inOneRow && styles.row}>
+          <Column grow={inOneRow}>
+            <PlaceField
+              text={text}
+              suggesting={!place && text.trim() !== '' && !search.error}
+              error={search.error && !place ? fault : undefined}
+              onType={type}
+              onChoose={choose}
+              onSubmit={() => search.run()}
+            />
+          </Column>
+          <Line wrap style={[styles.rest, inOneRow && styles.besideField]}>
+            <TripChips grow params={trip} onChange={setTrip} />
+            <Column style={!inOneRow && styles.ownLine}>
+              <Action
+                grow
+                icon="magnify"
+                label={t('common.search')}
+                busy={search.busy}
+                onPress={search.run}
+              />
+            </Column>
+          </Line>
+        </Column>
       </Hero>
       <Shortcuts trip={trip} />
       <Loaded answer={destinations} skeleton={<Skeleton height={220} count={2} />}>
@@ -128,3 +105,11 @@ export function ExploreScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-start' },
+  rest: { alignItems: 'stretch', alignContent: 'stretch', rowGap: space.m },
+  // Level with the field's outline, above which Paper leaves room for the label.
+  besideField: { minHeight: 50, marginTop: 6 },
+  ownLine: { width: '100%' },
+});

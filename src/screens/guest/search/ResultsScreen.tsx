@@ -6,20 +6,20 @@ import { sortOrders, type StayCard } from '@domain/search/search';
 import { Action, IconAction } from '@/components/Action';
 import { Chip, Strip } from '@/components/Chips';
 import { Column } from '@/components/Flex';
-import { Screen } from '@/components/layouts/Screen';
 import { Empty } from '@/components/Loaded';
 import { byId, PagedList } from '@/components/Paged';
 import { Select } from '@/components/Select';
 import { Skeleton } from '@/components/Skeleton';
+import { Screen } from '@/components/layouts/Screen';
 import { LawNotice } from '@/components/stay/Notices';
 import { StayCardView } from '@/components/stay/StayCardView';
 import { useCardColumns, useWide } from '@/hooks/useWide';
 import { space } from '@/theme';
 import { goBack } from '@/utils/navigation';
 import { FilterSheet } from './FilterSheet';
-import { datesIn, definedIn, filterNames, guestsIn, noFilters, tripParams } from './params';
 import { ResultsMap } from './ResultsMap';
 import { TripChips } from './TripChips';
+import { datesIn, definedIn, filterNames, guestsIn, noFilters, tripParams } from './params';
 import { useResults } from './useResults';
 
 export function ResultsScreen() {
@@ -102,7 +102,7 @@ export function ResultsScreen() {
       toolbar={toolbar}
       savedAt={pages.dataUpdatedAt}
       title={params.near ? t('explore.nearMe') : (params.place ?? t('results.thisArea'))}
-      subtitle={total === undefined ? ' ' : t('results.count', { count: total })}
+      subtitle={total === undefined ? '' : t('results.count', { count: total })}
       actions={
         !wide && (
           <IconAction
@@ -147,5 +147,5 @@ const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
   fill: { flex: 1 },
   beside: { width: 420 },
-  notices: { paddingHorizontal: space.l },
+  notices: { paddingHorizontal: space.l, paddingBottom: space.xs },
 });

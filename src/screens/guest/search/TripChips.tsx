@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { limits } from '@domain/limits';
 import { Action } from '@/components/Action';
-import { StayPicker } from '@/components/calendar/StayPicker';
 import { Chip } from '@/components/Chips';
-import { Stepper } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
+import { Stepper } from '@/components/Stepper';
+import { StayPicker } from '@/components/calendar/StayPicker';
 import { useFormat } from '@/hooks/useFormat';
 import { datesIn, guestsIn, tripParams, type Params } from './params';
 

@@ -28,6 +28,8 @@ export const usePosition = (enabled: boolean) =>
     },
     enabled,
     networkMode: 'always',
+    // Android's "turn on location" dialog takes the focus, so declining it would bring it straight back.
+    refetchOnWindowFocus: false,
     staleTime: 10 * MINUTE,
     gcTime: 0,
   });

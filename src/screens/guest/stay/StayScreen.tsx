@@ -3,15 +3,16 @@ import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { cardOf } from '@domain/search/search';
 import { Action } from '@/components/Action';
-import { Screen } from '@/components/layouts/Screen';
 import { isGone, Loaded } from '@/components/Loaded';
 import type { Reported } from '@/components/ReportSheet';
 import { Skeleton } from '@/components/Skeleton';
+import { Screen } from '@/components/layouts/Screen';
 import { Heart } from '@/components/stay/Heart';
 import { useTappedCard } from '@/components/stay/StayCardView';
 import { StayHeading, StayOverview, StaySurroundings } from '@/components/stay/StayDetails';
 import { useAfterFirstPaint } from '@/hooks/useAfterFirstPaint';
 import { useRead } from '@/hooks/useOperation';
+import { useRoomForAside } from '@/hooks/useWide';
 import { memberPart } from '@/screens/membersOnly';
 import { ifSignedIn } from '@/utils/navigation';
 import { datesIn, guestsIn } from '../search/params';
@@ -31,6 +32,8 @@ export function StayScreen() {
   const view = useDeferredValue(painted ? answer.data : undefined);
   const tapped = useTappedCard(({ card }) => (card?.id === params.id ? card : null));
   const card = isGone(answer.error) ? null : answer.data ? cardOf(answer.data.listing) : tapped;
+  const roomy = useRoomForAside();
+  const availability = view && <Availability view={view} {...trip} />;
   const [reported, setReported] = useState<Reported | null>(null);
   const report = (subject: Reported['subject'], subjectId: string) =>
     ifSignedIn(() => setReported({ subject, subjectId }));
@@ -41,6 +44,7 @@ export function StayScreen() {
       parent="/"
       savedAt={answer.dataUpdatedAt}
       actions={painted && card && <Heart listingId={card.id} />}
+      aside={roomy && !isGone(answer.error) && <>{availability}</>}
       footer={painted && card && <BookingBar card={card} view={answer.data} {...trip} />}
     >
       {card && <StayHeading card={card} photos={view?.listing.photos} />}
@@ -50,7 +54,7 @@ export function StayScreen() {
             <>
               <StayOverview listing={view.listing} />
               <HostCard view={view} />
-              <Availability view={view} {...trip} />
+              {!roomy && availability}
               <Reviews listing={view.listing} isOwn={view.isOwn} onReport={(id) => report('review', id)} />
               <StaySurroundings listing={view.listing} />
               {!view.isOwn && (

@@ -10,14 +10,15 @@ import { Card } from '@/components/Card';
 import { HelpSheet } from '@/components/HelpSheet';
 import { PersonLine } from '@/components/PersonLine';
 import { ReportSheet } from '@/components/ReportSheet';
-import { Row, Toggle } from '@/components/Row';
+import { Row } from '@/components/Row';
 import { ErrorNote } from '@/components/Status';
+import { Toggle } from '@/components/Toggle';
 import { Note } from '@/components/Type';
-import { saveFile } from '@/device/files';
+import { addToCalendar } from '@/device/calendar';
 import { act, useAct, useTask } from '@/hooks/useOperation';
-import { call } from '@/services/calls.service';
 import { forgetSearches } from '@/stores/history';
 import { useActivity, useSession } from '@/stores/session';
+import { flash } from '@/utils/flash';
 import { CancelSheet } from './CancelSheet';
 import { ReviewSheet } from './ReviewSheet';
 
@@ -60,8 +61,9 @@ export function BookingActions({ view: { booking, role }, now }: ActionsProps) {
   const isPrivate = useSession(({ user }) => bookingId in (user?.privateTrips ?? {}));
   const plan = planCancellation(booking, role, now);
 
-  const addToCalendar = useTask(async () =>
-    saveFile('trip.ics', 'text/calendar', (await call('getTripEvent', { bookingId })).ics),
+  const calendar = useTask(
+    addToCalendar,
+    (allowed) => allowed || flash(t('booking.calendarDenied'), 'danger'),
   );
   const privacy = useTask(async (keepPrivate: boolean) => {
     useActivity.setState({ tripAtHand: bookingId });
@@ -86,10 +88,10 @@ export function BookingActions({ view: { booking, role }, now }: ActionsProps) {
           icon="calendar-plus"
           title={t('booking.addToCalendar')}
           detail={t('booking.calendarDetail')}
-          onPress={addToCalendar.run}
+          onPress={() => calendar.run(booking)}
         />
       )}
-      <ErrorNote error={privacy.error ?? addToCalendar.error} />
+      <ErrorNote error={privacy.error ?? calendar.error} />
       <Row icon="lifebuoy" title={t('help.get')} onPress={() => setSheet('help')} />
       {(booking.status === 'declined' || booking.status === 'cancelled') && (
         <Row icon="flag-outline" title={t('reportSubjects.booking')} onPress={() => setSheet('report')} />

@@ -3,17 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { hasPassed, wasCaptured, type Booking } from '@domain/bookings/booking';
 import { centreOf } from '@domain/listings/listing';
 import { Action } from '@/components/Action';
+import { Card } from '@/components/Card';
+import { Loaded } from '@/components/Loaded';
+import { Callout } from '@/components/Status';
 import { BookingMoney, Timeline } from '@/components/booking/BookingRecord';
 import { OutOfSight } from '@/components/booking/PrivateTrips';
 import { Countdown, RequestAnswer } from '@/components/booking/RequestAnswer';
 import { TripCard } from '@/components/booking/TripCard';
-import { Card } from '@/components/Card';
 import { Screen } from '@/components/layouts/Screen';
-import { Loaded } from '@/components/Loaded';
-import { Callout } from '@/components/Status';
 import { CancellationTerms } from '@/components/stay/Notices';
 import { HouseRules, Tips } from '@/components/stay/Tips';
-import { definedIn, placeParams, tripParams } from '../search/params';
+import { placeParams, tripParams } from '../search/params';
+import { showResults } from '../search/showResults';
 import { BookingActions, Contact } from './BookingActions';
 import { Directions } from './Directions';
 import { Invoices } from './Invoices';
@@ -50,12 +51,7 @@ function OtherStays({ booking, now }: { booking: Booking; now: Date }) {
       <Action
         icon="magnify"
         label={t('booking.otherStays')}
-        onPress={() =>
-          router.push({
-            pathname: '/search',
-            params: definedIn({ ...place, ...tripParams(booking, guests) }),
-          })
-        }
+        onPress={() => showResults({ ...place, ...tripParams(booking, guests) })}
       />
     </>
   );
@@ -67,7 +63,7 @@ export function BookingScreen() {
   return (
     <Screen
       title={t('booking.title')}
-      subtitle={hidden ? undefined : answer.data?.booking.reference}
+      subtitle={hidden ? undefined : (answer.data?.booking.reference ?? '')}
       parent={answer.data?.role === 'host' ? '/host' : '/trips'}
       savedAt={answer.dataUpdatedAt}
     >

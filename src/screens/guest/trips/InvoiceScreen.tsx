@@ -3,11 +3,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Refusal } from '@domain/errors';
 import { Action } from '@/components/Action';
+import { Loaded } from '@/components/Loaded';
+import { ErrorNote } from '@/components/Status';
 import { OutOfSight } from '@/components/booking/PrivateTrips';
 import { Screen } from '@/components/layouts/Screen';
-import { Loaded } from '@/components/Loaded';
 import { PdfView } from '@/components/pdf/PdfView';
-import { ErrorNote } from '@/components/Status';
 import { useIsHidden } from '@/hooks/useInSight';
 import { PASSING, useRead, useTask } from '@/hooks/useOperation';
 import { call } from '@/services/calls.service';
@@ -34,7 +34,7 @@ export function InvoiceScreen() {
     <Screen
       fixed
       title={t('invoices.document')}
-      subtitle={hidden ? undefined : answer.data?.number}
+      subtitle={hidden ? undefined : (answer.data?.number ?? '')}
       parent="/trips"
       footer={footer}
     >

@@ -5,8 +5,8 @@ import { IconAction } from '@/components/Action';
 import { Choice } from '@/components/Chips';
 import { Line } from '@/components/Flex';
 import { FormSheet } from '@/components/FormSheet';
-import { STARS } from '@/components/stay/Rating';
 import { Note, Strong } from '@/components/Type';
+import { STARS } from '@/components/stay/Rating';
 import { useColors } from '@/theme';
 import { flash } from '@/utils/flash';
 
@@ -42,6 +42,7 @@ export function ReviewSheet({ bookingId, onClose }: { bookingId: string; onClose
             key={star}
             icon={star <= rating ? 'star' : 'star-outline'}
             color={colors.star}
+            size={36}
             label={t('stay.stars', { count: star })}
             onPress={() => setRating(star)}
           />

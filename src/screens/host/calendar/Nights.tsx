@@ -6,13 +6,13 @@ import { holdsNight, monthOf, nightsBetween, plusDays, type DateRange, type Stay
 import type { CalendarBlock } from '@domain/listings/calendar';
 import type { HostCalendar } from '@domain/operations/hosting';
 import { Action } from '@/components/Action';
-import type { DayLook } from '@/components/calendar/MonthGrid';
-import { MonthView } from '@/components/calendar/MonthView';
 import { Card } from '@/components/Card';
 import { Line } from '@/components/Flex';
 import { Row } from '@/components/Row';
 import { Callout, ErrorNote, Pill } from '@/components/Status';
 import { Note } from '@/components/Type';
+import { MonthView } from '@/components/calendar/MonthView';
+import { placeInRange, type DayLook } from '@/components/calendar/days';
 import { useFormat } from '@/hooks/useFormat';
 import { useAct } from '@/hooks/useOperation';
 
@@ -54,7 +54,7 @@ export function Nights({
     );
     return {
       disabled: night < today,
-      chosen: range && holdsNight(range, night) ? 'end' : undefined,
+      chosen: range ? placeInRange(night, range.startDate, plusDays(range.endDate, -1)) : undefined,
       struck: cause && cause !== 'booked',
       tone: cause && tones[cause],
       note: cause && t(`nightCauses.${cause}`),

@@ -4,9 +4,10 @@ import { limits } from '@domain/limits';
 import { amenities, stayKinds, stayStyles } from '@domain/listings/catalogue';
 import { Card, Section } from '@/components/Card';
 import { Choice, MultiChoice } from '@/components/Chips';
-import { Stepper, Toggle } from '@/components/Row';
-import { amenityIcons, kindIcons } from '@/components/stay/icons';
+import { Stepper } from '@/components/Stepper';
+import { Toggle } from '@/components/Toggle';
 import { Note } from '@/components/Type';
+import { amenityIcons, kindIcons } from '@/components/stay/icons';
 import { HourSelect } from './HourSelect';
 import type { StepProps } from './useDraft';
 

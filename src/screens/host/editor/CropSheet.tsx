@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { Action, IconAction } from '@/components/Action';
 import { Line } from '@/components/Flex';
-import { Stepper } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
+import { Stepper } from '@/components/Stepper';
 import type { Crop } from '@/device/photos';
 import { corners } from '@/theme';
 

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { editorSteps, faultsOf, type EditorStep } from '@domain/listings/draft';
 import { Action, IconAction } from '@/components/Action';
 import { Line } from '@/components/Flex';
-import { Screen } from '@/components/layouts/Screen';
 import { Loaded } from '@/components/Loaded';
 import { ErrorNote } from '@/components/Status';
 import { Small } from '@/components/Type';
+import { Screen } from '@/components/layouts/Screen';
 import { CalendarPanel } from '../calendar/CalendarScreen';
 import { AddressStep } from './AddressStep';
 import { AmenitiesStep, BookingStep, CapacityStep, KindStep } from './BasicSteps';
@@ -52,7 +52,6 @@ export function EditorScreen() {
   const footer = draft && (
     <>
       <ErrorNote error={!isSaved && saveError} />
-      {answer.data?.status !== 'draft' && <Small centred>{t('editor.publishToShow')}</Small>}
       <Line>
         {previous && (
           <IconAction
@@ -76,7 +75,7 @@ export function EditorScreen() {
   return (
     <Screen
       title={draft?.title || t('listings.new')}
-      subtitle={draft && (isSaved ? t('editor.saved') : t('editor.unsaved'))}
+      subtitle={draft ? t(isSaved ? 'editor.saved' : 'editor.unsaved') : ''}
       parent="/host/listings"
       scrollKey={step}
       footer={footer}
@@ -85,13 +84,14 @@ export function EditorScreen() {
           <IconAction icon="eye-outline" label={t('editor.preview')} onPress={() => setPreviewing(true)} />
         )
       }
-      toolbar={
-        draft && <StepDiscs current={step} atFault={faults.map((fault) => fault.step)} onChoose={goTo} />
-      }
+      toolbar={<StepDiscs current={step} atFault={faults.map((fault) => fault.step)} onChoose={goTo} />}
     >
       <Loaded answer={{ ...answer, data: draft }}>
         {(loaded) => (
-          <Step listingId={listingId} draft={loaded} edit={edit} faultIn={faultIn} uploads={uploads} />
+          <>
+            <Step listingId={listingId} draft={loaded} edit={edit} faultIn={faultIn} uploads={uploads} />
+            {answer.data?.status !== 'draft' && <Small centred>{t('editor.publishToShow')}</Small>}
+          </>
         )}
       </Loaded>
       {previewing && draft && (

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { limits } from '@domain/limits';
 import { readPricing, type PriceField } from '@domain/listings/draft';
-import { currencyCodes } from '@domain/money/currencies';
 import { hostShareOf, makeQuote } from '@domain/money/quote';
 import { Card, Hero, Section } from '@/components/Card';
+import { CurrencySelect } from '@/components/CurrencySelect';
 import { Field } from '@/components/Field';
 import { Select } from '@/components/Select';
-import { AmountLine } from '@/components/stay/Price';
 import { Note } from '@/components/Type';
+import { AmountLine } from '@/components/stay/Price';
 import type { StepProps } from './useDraft';
 
 const lengths = Array.from({ length: limits.nights }, (_, index) => index + 1);
@@ -33,10 +33,10 @@ export function PriceStep({ draft, edit, faultIn }: StepProps) {
   return (
     <>
       <Section title={t('editor.price')}>
-        <Select
+        <CurrencySelect
           title={t('profile.currency')}
           value={currency}
-          options={currencyCodes}
+
           onChange={(chosen) => edit({ currency: chosen })}
         />
         {amount('nightlyPrice', t('editor.nightly'))}
@@ -55,12 +55,14 @@ export function PriceStep({ draft, edit, faultIn }: StepProps) {
         <Select
           title={t('editor.minNights')}
           value={minNights}
+          compact
           options={lengths}
           onChange={(count) => edit({ minNights: count })}
         />
         <Select
           title={t('editor.maxNights')}
           value={maxNights}
+          compact
           options={lengths}
           onChange={(count) => edit({ maxNights: count })}
         />

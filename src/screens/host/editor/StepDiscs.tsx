@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { editorSteps, type EditorStep } from '@domain/listings/draft';
-import { Meter } from '@/components/charts/Meter';
 import { IconDisc, type IconName } from '@/components/Icon';
 import { Small } from '@/components/Type';
+import { Meter } from '@/components/charts/Meter';
 import { corners, space } from '@/theme';
 
 const STEP_WIDTH = 76;
@@ -54,6 +54,7 @@ export function StepDiscs({
               >
                 <>
                   <IconDisc
+                    size={40}
                     name={faulty ? 'alert-outline' : icons[step]}
                     tone={faulty ? 'bad' : step === current ? undefined : 'neutral'}
                   />

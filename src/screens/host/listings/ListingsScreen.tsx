@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Screen } from '@/components/layouts/Screen';
 import { Empty } from '@/components/Loaded';
 import { byId, PagedList } from '@/components/Paged';
+import { Screen } from '@/components/layouts/Screen';
 import { usePages } from '@/hooks/useOperation';
 import { ListingCard } from './ListingCard';
 import { NewListingAction } from './NewListingAction';
