@@ -103,6 +103,28 @@ test('a feed that is removed while it is being fetched blocks nothing', async ()
   expect(await refreshWith(removeMeanwhile)).toMatchObject({ blocks: [], feeds: [] });
 });
 
+test('the feeds that have waited longest are read first', async () => {
+  const { calendarFeeds } = scene.ctx.store;
+  const batch = scene.ctx.db.batch();
+  for (let day = 1; day <= 25; day++) {
+    const [id, lastSuccessAt] = [`feed${99 - day}`, new Date(Date.UTC(2027, 4, day)).toISOString()];
+    batch.set(calendarFeeds.doc(id), {
+      id,
+      lastSuccessAt,
+      url: String(day),
+      listingId: scene.listingId,
+      hostId: scene.host.uid,
+    });
+  }
+  await batch.commit();
+  const asked = [];
+  scene.ctx.ports.fetchFeed = async (url) => (asked.push(url), WEB_PAGE);
+  await jobs.refreshFeeds.run(scene.ctx);
+  expect(asked).toHaveLength(25);
+  // The freshest has the lowest id, and has to wait until another is done.
+  expect(asked[0]).not.toBe('25');
+});
+
 test('a listing takes five feeds, each once, and they go when it is removed', async () => {
   const add = (number) => subscribe(() => calendarOf('one', 10, 12), `${FEED}?n=${number}`);
   for (const number of [1, 2, 3, 4, 5, 5]) await add(number);

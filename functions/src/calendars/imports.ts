@@ -47,5 +47,11 @@ async function refreshFeed(ctx: Context, { id, listingId, hostId, url }: StoredF
   }
 }
 
+/** Stalest first, so that a run that is cut short does not leave the same feeds out every time. */
 export const refreshFeeds = (ctx: Context) =>
-  sweep('refreshing a feed', ctx.store.calendarFeeds, (feed) => refreshFeed(ctx, feed), 24);
+  sweep(
+    'refreshing a feed',
+    ctx.store.calendarFeeds.orderBy('lastSuccessAt').endAt(stamp(ctx)),
+    (feed) => refreshFeed(ctx, feed),
+    24,
+  );
