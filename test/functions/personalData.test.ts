@@ -83,6 +83,15 @@ test('an export gives text as it was typed, and encloses no more photos than a r
   expect(exported.photos.map(({ path }) => path)).toContain('/photos/p6/full');
 });
 
+test("a checkout that never becomes a booking does not put the host's id in an export", async () => {
+  const scene = await openScene();
+  scene.ctx.ports.payments.authorize = () => Promise.reject(new Error('down'));
+  await refused(scene.book(), 'payment_pending');
+  const exported = await scene.exportOf(scene.guest);
+  expect(JSON.parse(exported).holds).toMatchObject([{ booking: { total: 356_00 } }]);
+  expect(exported).not.toContain(scene.host.uid);
+});
+
 test('a deleted guest leaves no trace, while the books, the rating and the trip of the host remain', async () => {
   const stay = await playStay();
   const { guest, host, booking } = stay;

@@ -55,6 +55,19 @@ test('work that format 1 left unfinished is finished, and its bookings go on', a
   expect(await world.findings()).toEqual([]);
 });
 
+test('a block that does not say where it was made holds, and can be lifted', async () => {
+  const { ids, stranger } = await openSample();
+  const ask = () => stranger.call('askHost', { listingId: ids.listing });
+  const threadId = saved.find(({ data }) => data.pairId && data.memberIds[0] === ids.stranger).data.id;
+  expect(await outcomeOf(ask())).toBe('cannot_message');
+  expect(await stranger.call('getThread', { threadId })).toMatchObject({
+    blockedByMe: true,
+    canWrite: false,
+  });
+  await stranger.call('setBlocked', { threadId, blocked: false });
+  expect(await ask()).toEqual({ threadId });
+});
+
 test('a document of a later format is refused and left as it is', async () => {
   const { world, ids, guest } = await openSample();
   const path = `bookings/${ids.upcoming}`;

@@ -46,7 +46,11 @@ export const personalData: Record<keyof Store, Place[]> = {
       (booking) => hostCopy(booking as Booking),
     ),
   ].map(withReasons),
-  holds: [theirs('booking.guestId', only('booking', 'note')), theirs('booking.hostId', only('arrival'))],
+  holds: [
+    // The host knows nothing of a checkout under way, so it must not give their id away.
+    theirs('booking.guestId', ({ booking, note }) => ({ booking: { ...booking, hostId: undefined }, note })),
+    theirs('booking.hostId', only('arrival')),
+  ],
   bookingEvents: [
     {
       find: among('memberIds'),
