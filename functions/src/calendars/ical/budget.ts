@@ -1,7 +1,7 @@
 import { refuse } from '@domain/errors';
 
-/** A step is about one date tried against a repeat rule, so this allows a century of daily repeats. */
-const STEPS_PER_FILE = 50_000;
+/** A step is about one date tried against a repeat rule. This allows 2,500 yearly series, or 60 daily ones. */
+const STEPS_PER_FILE = 100_000;
 
 /** Counts work done on a file, and refuses the file once it has cost too much. */
 export type Spend = (steps: number) => void;

@@ -3,14 +3,13 @@ import { DAY } from '@domain/dates';
 import { refuse } from '@domain/errors';
 import type { Spend } from './budget';
 import type { Clock } from './clock';
-import { readRule, type Expand } from './rules';
+import { expandRule, readRule } from './rules';
 import { dayOf, plainValues, readDuration, readTime, readTimes, textOf } from './values';
 import type { Length, WallTime, WrittenTime } from './values';
 
 interface Reading {
   clock: Clock;
   spend: Spend;
-  expand: Expand;
   /** Whatever lies outside these two is outside the window in every time zone. */
   earliest: WallTime;
   horizon: WallTime;
@@ -64,13 +63,13 @@ function listedOccurrences(event: ICAL.Component, first: Occurrence, clock: Cloc
 }
 
 function repeatedOccurrences(event: ICAL.Component, { start, length }: Occurrence, reading: Reading) {
-  const { clock, expand, earliest, horizon } = reading;
+  const { clock, spend, earliest, horizon } = reading;
+  const firstStart = earliest - roughEnd(0, length);
   const lastStart = (until: WrittenTime) => clock.onClockOf(start, until) + (until.isDate ? DAY - 1 : 0);
   return event.getAllProperties('rrule').flatMap((property): Occurrence[] => {
-    const rule = readRule(property);
+    const rule = readRule(property, start.wall);
     const last = rule.until ? Math.min(horizon, lastStart(rule.until)) : horizon;
-    if (roughEnd(last, length) < earliest) return [];
-    return expand(rule, start.wall, last).map((wall) => ({ start: { ...start, wall }, length }));
+    return expandRule(rule, firstStart, last, spend).map((wall) => ({ start: { ...start, wall }, length }));
   });
 }
 

@@ -7,6 +7,7 @@ const OTHER_NEEDED_LINE =
   /^((BEGIN|END):|(UID|STATUS|TZID|TZOFFSETFROM|TZOFFSETTO|X-WR-TIMEZONE)[;:]|(DURATION|RRULE)\b)/i;
 /** Parameters are capped because the time ical.js takes over them grows with the square of their number. */
 const NAME_AND_PARAMETERS = /^[\w-]+(;([^":]|"[^"]{0,200}"){1,300})?:/;
+const LEAP_MONTH_RULE = /^RRULE.*BYMONTH=[\d,]+L/i;
 const DATE_OR_PERIOD = /^\d{8}(T\d{6}Z?)?(\/(\d{8}T\d{6}Z?|P\w+))?$/;
 
 /**
@@ -31,6 +32,8 @@ function neededLines(text: string): string[] {
     if (holdsDates && !value.split(',').every((date) => DATE_OR_PERIOD.test(date))) {
       refuse('calendar_unreadable');
     }
+    // It also reads the leap month 5L of a lunar calendar as month 5.
+    if (LEAP_MONTH_RULE.test(line)) refuse('calendar_too_complex');
     if (isNeeded) needed.push(head + value);
     inFreeText = !isNeeded;
   }

@@ -4,7 +4,6 @@ import { createBudget } from './budget';
 import { Clock } from './clock';
 import { blockedNights, type Nights } from './events';
 import { parseCalendars } from './parse';
-import { createExpander } from './rules';
 import { checkCalendarSize } from './size';
 import { createZoneFinder, ianaZone, type Zone } from './zones';
 
@@ -12,10 +11,8 @@ import { createZoneFinder, ianaZone, type Zone } from './zones';
 const MARGIN_DAYS = 2;
 
 function readNights(text: string, listingZone: Zone, window: Nights): Nights[] {
-  const spend = createBudget();
   const limits = {
-    spend,
-    expand: createExpander(spend),
+    spend: createBudget(),
     earliest: (window.startDay - MARGIN_DAYS) * DAY,
     horizon: (window.endDay + MARGIN_DAYS) * DAY,
   };

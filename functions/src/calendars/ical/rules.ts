@@ -1,109 +1,79 @@
 import ICAL from 'ical.js';
+import { RRuleTemporal } from 'rrule-temporal';
 import { refuse } from '@domain/errors';
 import type { Spend } from './budget';
 import { plainValues, readTime, type WallTime, type WrittenTime } from './values';
 
 export interface Rule {
-  /** The rule without its end, which ical.js would compare with no regard for time zones. */
-  pattern: ICAL.Recur;
-  count: number;
+  start: WallTime;
+  /** The rule in jCal form, without its end, which has to be compared on the event's own clock. */
+  parts: Record<string, unknown>;
   until: WrittenTime | undefined;
 }
 
-/** Lists the times at which a rule repeats, from `start` up to and including `last`. */
-export type Expand = (rule: Rule, start: WallTime, last: WallTime) => WallTime[];
-
+/** rrule-temporal passes over any other part or calendar, and would give the wrong dates. */
 const KNOWN_PART =
-  /^(freq|interval|count|until|wkst|by(second|minute|hour|day|monthday|yearday|month|setpos)|x-.*|)$/;
-/** Eight years of days: the longest wait for a 29 February. */
-const MAX_FRUITLESS_STEPS = 3000;
+  /^(freq|interval|count|wkst|rscale|skip|by(second|minute|hour|day|monthday|yearday|weekno|month|setpos)|x-.*|)$/;
+const KNOWN_CALENDAR = /^(gregorian|chinese|hebrew|indian|islamic(-umalqura|-civil|-tbla)?)$/i;
 /** Windows starts its zone rules in 1601, and nothing real repeats from earlier. */
 const EARLIEST_START = Date.UTC(1600, 0);
 
-/** Whether ical.js expands the pattern to a sane number of times, and without skipping dates. */
-function isExpandable({ freq, interval, parts }: ICAL.Recur): boolean {
-  const { BYDAY, BYMONTH, BYMONTHDAY, BYSETPOS } = parts;
-  const isWithinOneMonth = freq === 'MONTHLY' || (freq === 'YEARLY' && BYMONTH?.length === 1);
+const FIRST_ALLOWANCE = 40;
+const STEPS_PER_PERIOD: Record<string, number> = { MONTHLY: 2, YEARLY: 8 };
+const VALUES_PER_STEP = 12;
+const NAMED_CALENDAR_COST = 20;
+
+/** Trying a date takes longer against long lists of values, and far longer in a lunar calendar. */
+const costOfStep = (parts: Rule['parts']): number =>
+  Math.ceil(Object.values(parts).flat().length / VALUES_PER_STEP) * (parts.rscale ? NAMED_CALENDAR_COST : 1);
+
+function isSupported(parts: Rule['parts']): boolean {
+  const { freq, rscale, byweekno, byyearday } = parts;
+  // These two kinds say nothing useful about nights, and are the slowest to search.
   if (freq === 'SECONDLY' || freq === 'MINUTELY') return false;
-  if (freq === 'MONTHLY' && BYMONTH && (BYMONTH.length > 1 || 12 % interval !== 0)) return false;
-  if (freq === 'YEARLY' && BYMONTHDAY && !BYMONTH) return false;
-  if (BYMONTHDAY?.some((day) => day < 0) && !isWithinOneMonth) return false;
-  if (BYDAY?.some((day) => /\d\d/.test(day))) return false;
-  return !BYSETPOS || (isWithinOneMonth && !!BYDAY && !BYMONTHDAY);
+  if (freq !== 'YEARLY' && (byweekno || byyearday)) return false;
+  if (rscale && !KNOWN_CALENDAR.test(String(rscale))) return false;
+  return Object.keys(parts).every((part) => KNOWN_PART.test(part));
 }
 
-export function readRule(property: ICAL.Property): Rule {
-  const { until, count, ...parts } = plainValues(property)[0] as Record<string, unknown>;
+export function readRule(property: ICAL.Property, start: WallTime): Rule {
+  const { until, ...parts } = plainValues(property)[0] as Record<string, unknown>;
   if (!parts.freq) refuse('calendar_unreadable');
-  if (!Object.keys(parts).every((part) => KNOWN_PART.test(part))) refuse('calendar_too_complex');
-  const pattern = ICAL.Recur.fromData(parts);
-  if (!isExpandable(pattern)) refuse('calendar_too_complex');
-  return {
-    pattern,
-    count: Number(count) > 0 ? Number(count) : Infinity,
-    until: until === undefined ? undefined : readTime(property, until),
-  };
+  if (!isSupported(parts) || start < EARLIEST_START) refuse('calendar_too_complex');
+  if (!(Number(parts.count) > 0)) delete parts.count;
+  // Google Calendar exports some birthdays without their month, which to the letter means every month.
+  if (parts.freq === 'YEARLY' && parts.bymonthday && !parts.byday && !parts.rscale) {
+    parts.bymonth ??= new Date(start).getUTCMonth() + 1;
+  }
+  return { start, parts, until: until === undefined ? undefined : readTime(property, until) };
 }
 
-/** ical.js moves a yearly date that doesn't exist, such as 30 February, into the next month. */
-function isRolledOver({ freq, parts }: ICAL.Recur, start: ICAL.Time, time: ICAL.Time): boolean {
-  if (freq !== 'YEARLY' || parts.BYDAY || parts.BYYEARDAY) return false;
-  const fromMonthEnd = time.day - ICAL.Time.daysInMonth(time.month, time.year) - 1;
-  return !(parts.BYMONTHDAY ?? [start.day]).some((day) => day === time.day || day === fromMonthEnd);
-}
+/** The times at which a rule repeats, from `first` to `last` inclusive. */
+export function expandRule(
+  { start, parts }: Rule,
+  first: WallTime,
+  last: WallTime,
+  spend: Spend,
+): WallTime[] {
+  const from = Math.max(start, first);
+  if (from > last) return [];
+  const rruleString = [
+    ['dtstart', {}, 'date-time', ICAL.Time.fromJSDate(new Date(start), true).toString()],
+    ['rrule', {}, 'recur', parts],
+  ]
+    .map((property) => new ICAL.Property(property).toICALString())
+    .join('\n');
 
-export function createExpander(spend: Spend): Expand {
-  let fruitlessSteps = 0;
-  const step = (steps: number) => {
-    spend(steps);
-    if (++fruitlessSteps > MAX_FRUITLESS_STEPS) refuse('calendar_too_complex');
-  };
-
-  /** A single call of `next` can search forever, so each of its loops is charged by its rough cost. */
-  class CountingIterator extends ICAL.RecurIterator {
-    override check_contracting_rules() {
-      step(1);
-      return super.check_contracting_rules();
-    }
-    override increment_monthday(days: number) {
-      spend(days / 7);
-      super.increment_monthday(days);
-    }
-    override increment_month() {
-      step(1);
-      super.increment_month();
-    }
-    override is_day_in_byday(day: ICAL.Time) {
-      spend((this.rule.parts.BYDAY?.length ?? 0) / 3);
-      return super.is_day_in_byday(day);
-    }
-    override expand_year_days(year: number) {
-      step(Object.values(this.rule.parts).flat().length);
-      return super.expand_year_days(year);
+  // The library stops at a limit but doesn't say how much work it did, so each try is paid for in advance.
+  for (let steps = FIRST_ALLOWANCE; ; steps *= 3) {
+    spend(steps * costOfStep(parts));
+    const maxIterations = steps / (STEPS_PER_PERIOD[String(parts.freq)] ?? 1);
+    try {
+      return new RRuleTemporal({ rruleString, maxIterations, maxCandidateEvaluations: steps })
+        .between(new Date(from), new Date(last), true)
+        .map((time) => time.epochMilliseconds);
+    } catch {
+      // A rule that no allowance is enough for uses up the budget, which refuses the file.
     }
   }
-
-  return ({ pattern, count }, start, last) => {
-    if (start < EARLIEST_START) refuse('calendar_too_complex');
-    const dtstart = ICAL.Time.fromDateTimeString(new Date(start).toISOString().slice(0, 19));
-    const times: WallTime[] = [];
-    fruitlessSteps = 0;
-    step(pattern.interval);
-    try {
-      const iterator = new CountingIterator({ rule: pattern, dtstart });
-      while (times.length < count) {
-        // The pattern has no end, so it runs dry only when ical.js gives up the search.
-        const time = iterator.next() ?? refuse('calendar_too_complex');
-        if (isRolledOver(pattern, dtstart, time)) continue;
-        const wall = time.toUnixTime() * 1000;
-        if (wall > last) break;
-        times.push(wall);
-        fruitlessSteps = 0;
-      }
-    } catch {
-      // ical.js throws for parts that contradict one another.
-      refuse('calendar_too_complex');
-    }
-    return times;
-  };
 }

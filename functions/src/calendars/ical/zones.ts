@@ -3,14 +3,15 @@ import ICAL from 'ical.js';
 import { DAY, MINUTE } from '@domain/dates';
 import { refuse } from '@domain/errors';
 import type { Spend } from './budget';
-import { readRule, type Expand } from './rules';
+import { expandRule, readRule } from './rules';
 import { readTimes, textOf, UTC, type WallTime } from './values';
 import { windowsZones } from './windowsZones';
 
 /** How many milliseconds a zone's clocks are ahead of UTC at a moment. */
 export type Zone = (moment: number) => number;
 
-const STEPS_PER_ZONE = 100;
+const STEPS_PER_ZONE = 200;
+const FIRST_CHANGE = Date.UTC(1970, 0);
 /** The end of names such as `/mozilla.org/20050126_1/Europe/Berlin`. */
 const AREA_AND_CITY =
   /\b(Africa|America|Antarctica|Asia|Atlantic|Australia|Europe|Indian|Pacific)\/[\w/-]+$/i;
@@ -47,7 +48,7 @@ function offsetOf(observance: ICAL.Component, name: string): number {
 }
 
 /** A VTIMEZONE holds repeat rules too, which `ICAL.Timezone` would expand with no limit on the work. */
-function definedZone(definition: ICAL.Component, expand: Expand, horizon: WallTime): Zone {
+function definedZone(definition: ICAL.Component, spend: Spend, horizon: WallTime): Zone {
   const changes = definition
     .getAllSubcomponents()
     .flatMap((observance) => {
@@ -57,8 +58,10 @@ function definedZone(definition: ICAL.Component, expand: Expand, horizon: WallTi
       const listed = [start, ...readTimes(observance, 'rdate')].map(({ wall }) => wall);
       const repeated = observance
         .getAllProperties('rrule')
-        .map(readRule)
-        .flatMap((rule) => expand(rule, start.wall, Math.min(horizon, (rule.until?.wall ?? horizon) + DAY)));
+        .map((property) => readRule(property, start.wall))
+        .flatMap((rule) =>
+          expandRule(rule, FIRST_CHANGE, Math.min(horizon, (rule.until?.wall ?? horizon) + DAY), spend),
+        );
       return [...listed, ...repeated].map((wall) => ({ moment: wall - before, before, after }));
     })
     .sort((a, b) => a.moment - b.moment);
@@ -75,7 +78,7 @@ function definedZone(definition: ICAL.Component, expand: Expand, horizon: WallTi
 /** Looks up the zone names of one calendar. What it defines itself is worked out as far as `horizon`. */
 export function createZoneFinder(
   calendar: ICAL.Component,
-  { spend, expand, horizon }: { spend: Spend; expand: Expand; horizon: WallTime },
+  { spend, horizon }: { spend: Spend; horizon: WallTime },
 ): (name: string) => Zone | undefined {
   const definitions = new Map(
     calendar.getAllSubcomponents('vtimezone').map((definition) => [textOf(definition, 'tzid'), definition]),
@@ -87,7 +90,7 @@ export function createZoneFinder(
     const definition = definitions.get(name);
     return (
       knownZone(windowsZones.get(name.toLowerCase()) ?? AREA_AND_CITY.exec(name)?.[0]) ??
-      (definition ? definedZone(definition, expand, horizon) : knownZone(name))
+      (definition ? definedZone(definition, spend, horizon) : knownZone(name))
     );
   }
 
