@@ -2,27 +2,20 @@ import { readFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { create, type Font } from 'fontkit';
 import { graphemes } from './letters';
-import { faceSources, type FaceName } from './fonts';
+import { eastAsianSources, faceSources, fontSources, scriptFaces } from './fonts';
 
 const HAN = /\p{Script=Han}/u;
 const KANA = /[\p{Script=Hiragana}\p{Script=Katakana}]/u;
 const HANGUL = /\p{Script=Hangul}/u;
 const EAST_ASIAN = /[\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{scx=Hangul}\uFF00-\uFFEF]/u;
 const INVISIBLE = /\p{Default_Ignorable_Code_Point}/u;
-const SCRIPT_FACES: [RegExp, FaceName][] = [
-  [/[\p{Script=Arabic}\u0640]/u, 'arabic'],
-  [/\p{Script=Hebrew}/u, 'hebrew'],
-  [/[\p{Script=Thai}฿]/u, 'thai'],
-  [/\p{Script=Devanagari}/u, 'devanagari'],
-  [/\p{Emoji_Presentation}|\uFE0F/u, 'emoji'],
-];
-const ALL_FACES = Object.keys(faceSources) as FaceName[];
+const EMOJI = /\p{Emoji_Presentation}|\uFE0F/u;
 
 /** Parsing a font costs several times as much as drawing an invoice, so each is kept once it is opened. */
 const opened = new Map<string, Font>();
 
-function openFace(fontsDir: string, name: FaceName): Font {
-  const path = join(fontsDir, basename(faceSources[name]));
+function openFace(fontsDir: string, source: string): Font {
+  const path = join(fontsDir, basename(source));
   const font = opened.get(path) ?? (create(readFileSync(path)) as Font);
   opened.set(path, font);
   return font;
@@ -41,24 +34,28 @@ export interface Fonts {
 }
 
 /** Picks the fonts for the letters of `text`, opening only those that it has to try. */
-export function fontsFor(text: string, fontsDir: string, plain: FaceName): Fonts {
-  const firstThatDraws = (names: FaceName[], letters: string) =>
-    names.find((name) => canDraw(openFace(fontsDir, name), letters));
+export function fontsFor(text: string, fontsDir: string, weight: 'regular' | 'bold'): Fonts {
+  const plain = faceSources[weight];
+  const firstThatDraws = (sources: string[], letters: string) =>
+    sources.find((source) => canDraw(openFace(fontsDir, source), letters));
 
   /** The three fonts draw the same characters differently, so one name shouldn't mix them. */
-  function chooseEastAsianFace(): FaceName {
-    if (KANA.test(text)) return 'japanese';
-    if (HANGUL.test(text)) return 'korean';
-    return firstThatDraws(['japanese'], [...text].filter((sign) => HAN.test(sign)).join('')) ?? 'chinese';
+  function chooseEastAsianFace(): string {
+    const { japanese, korean, chinese } = eastAsianSources;
+    if (KANA.test(text)) return japanese;
+    if (HANGUL.test(text)) return korean;
+    return firstThatDraws([japanese], [...text].filter((sign) => HAN.test(sign)).join('')) ?? chinese;
   }
-  let eastAsianFace: FaceName | undefined;
+  let eastAsianFace: string | undefined;
 
-  function faceFor(letter: string): FaceName | undefined {
-    const ofScript = SCRIPT_FACES.filter(([script]) => script.test(letter)).map(([, name]) => name);
+  function faceFor(letter: string): string | undefined {
+    const ofScript = EMOJI.test(letter)
+      ? [faceSources.emoji]
+      : scriptFaces.filter(({ script }) => script.test(letter)).map(({ source }) => source);
     const usual = firstThatDraws([...ofScript, plain], letter);
     if (usual) return usual;
     const eastAsian = EAST_ASIAN.test(letter) ? [(eastAsianFace ??= chooseEastAsianFace())] : [];
-    return firstThatDraws([...eastAsian, ...ALL_FACES], letter);
+    return firstThatDraws([...eastAsian, ...fontSources], letter);
   }
 
   function respelt(letter: string): string {

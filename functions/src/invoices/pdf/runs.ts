@@ -15,7 +15,7 @@ interface Placement {
 const ON_BASELINE = { lineBreak: false, baseline: 'alphabetic' } as const;
 const INVISIBLE_TEXT_MODE = '3 Tr';
 /** Shaping splits or reorders these, so the glyphs that are drawn no longer spell the text. */
-const RESPELT = /[\p{Script=Arabic}\p{M}\u0E33]/u;
+const RESPELT = /[\p{Script=Arabic}\p{M}\u0E33\u0EB3]/u;
 /** Unless told not to, Noto Sans builds letters such as ị from an i and a dot, which copy as a plain i. */
 const BUILT_FROM_PARTS = /[\u1E00-\u1EFF]/;
 
