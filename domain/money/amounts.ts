@@ -21,10 +21,10 @@ export const toMajor = (amount: number, currency: Currency): number => amount / 
 
 const formats = new Map<string, Intl.NumberFormat>();
 
-/** Whole amounts drop their decimals unless `exact` is set, as it is for columns of figures. */
+/** Whole amounts drop their decimals. In a column of figures, `exact` keeps those that the currency customarily shows. */
 export function formatMoney(amount: number, currency: Currency, locale: string, exact = false): string {
   const major = toMajor(amount, currency);
-  const digits = exact || !Number.isInteger(major) ? exponentOf(currency) : 0;
+  const digits = !Number.isInteger(major) ? exponentOf(currency) : exact ? undefined : 0;
   const key = `${locale} ${currency} ${digits}`;
   const format =
     formats.get(key) ??
