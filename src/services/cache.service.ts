@@ -5,6 +5,7 @@ import {
   QueryClient,
   type DehydratedState,
   type InfiniteData,
+  type Query,
 } from '@tanstack/react-query';
 import { MINUTE } from '@domain/dates';
 import { isRefusal } from '@domain/errors';
@@ -131,7 +132,14 @@ const UNAFFECTED: unknown[] = [
 ];
 
 /** After a change, reads again whatever is on show. A search keeps its place until it is next opened. */
-export function refreshAnswers(): Promise<void> {
+export async function refreshAnswers(): Promise<void> {
   void queryClient.invalidateQueries({ queryKey: ['searchStays'], refetchType: 'none' });
-  return queryClient.invalidateQueries({ predicate: ({ queryKey }) => !UNAFFECTED.includes(queryKey[0]) });
+  const predicate = ({ queryKey }: Query) => !UNAFFECTED.includes(queryKey[0]);
+  // The library lets a first read run on, though it may have been answered before the change.
+  const firstReads = queryClient
+    .getQueryCache()
+    .findAll({ predicate, fetchStatus: 'fetching' })
+    .filter(({ state }) => state.data === undefined);
+  await queryClient.invalidateQueries({ predicate });
+  await queryClient.invalidateQueries({ predicate: (query) => firstReads.includes(query) });
 }

@@ -2,7 +2,8 @@ import { createHash } from 'node:crypto';
 import { readdirSync } from 'node:fs';
 import { screen } from '@testing-library/react-native';
 import { openAuthSessionAsync } from 'expo-web-browser';
-import { fire, launch, launchAsVisitor, runtime, t, tap } from './support/app';
+import { refreshAnswers } from '@/services/cache.service';
+import { fire, launch, launchAsVisitor, runtime, t, tap, wait } from './support/app';
 import { phone } from './support/phone';
 import { firebase, inputsOf, server } from './support/server';
 
@@ -70,6 +71,16 @@ test('every step of the listing editor draws', async () => {
     await tap(t('editor.next'));
     expect(screen.getByText(t(heading))).toBeVisible();
   }
+});
+
+test('a list that is still loading when something changes ends up showing the change', async () => {
+  const before = server.answers.listMyListings;
+  server.answers.listMyListings = () => new Promise((resolve) => setTimeout(resolve, 2_000, before));
+  await launch('/host/listings');
+  server.answers.listMyListings = { ...before, items: [{ ...before.items[0], status: 'paused' }] };
+  void refreshAnswers();
+  await wait(3_000);
+  expect(screen.getByText(t('listingStatuses.paused'))).toBeVisible();
 });
 
 describe('the way back', () => {

@@ -22,7 +22,7 @@ async function answer({ operation, input }) {
   const canned = server.answers[operation];
   const { error } = operations[operation].input.safeParse(input);
   if (error || !canned) console.error(`${operation}: ${error ?? 'no answer is canned'}`);
-  return { data: typeof canned === 'function' ? canned(input) : canned };
+  return { data: typeof canned === 'function' ? await canned(input) : canned };
 }
 
 export async function download(url) {
