@@ -2,6 +2,7 @@ import { readdirSync } from 'node:fs';
 import AxeBuilder from '@axe-core/playwright';
 import { editorSteps } from '@domain/listings/draft';
 import { logins } from '../../dev/logins';
+import { brokenTextOn } from './brokenText';
 import { backstage, consoleUrl, expect, see, tap, test } from './fixtures';
 
 const CONTROLS =
@@ -48,6 +49,10 @@ async function audit(folder, screens) {
     await page.goto(path);
     await see(page, words);
     expect.soft(await faultsOn(page), name).toEqual([]);
+    const size = page.viewportSize();
+    await page.setViewportSize({ width: 320, height: 568 });
+    await expect.poll(() => brokenTextOn(page), `${name} at 320`).toEqual([]);
+    await page.setViewportSize(size);
     for (const sheet of sheets) {
       await tap(page, sheet);
       await expect(page.getByRole('dialog')).toBeVisible();

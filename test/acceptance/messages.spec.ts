@@ -33,6 +33,10 @@ test('check 12: messages arrive live', async ({ open, world, cast }) => {
   await see(hostPage, 'Is <img src=x onerror=alert(1)> there a kettle?');
   await see(guestPage, /· Read$/);
 
+  for (const key of ['A', 'Shift+Enter', 'B', 'Enter']) await field(hostPage, 'Message').press(key);
+  await see(guestPage, /^A\sB$/);
+  await expect(field(hostPage, 'Message')).toHaveValue('');
+
   await field(hostPage, 'Message').fill('x'.repeat(2_001));
   await see(hostPage, 'Too long: 2001 characters');
   await expect(button(hostPage, 'Send')).toBeDisabled();
