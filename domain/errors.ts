@@ -21,7 +21,6 @@ export const errorCodes = [
   'delivery_failed',
   'social_refused',
   'phone_invalid',
-  'phone_required',
   'payout_account_invalid',
   'deletion_blocked',
   // dates and booking

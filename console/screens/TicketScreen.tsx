@@ -12,7 +12,7 @@ import { Sheet } from '@/components/Sheet';
 import { ErrorNote } from '@/components/Status';
 import { Screen } from '@/components/layouts/Screen';
 import { Composer } from '@/components/messages/Composer';
-import { MessageList } from '@/components/messages/MessageList';
+import { MessageList, messagesSkeleton } from '@/components/messages/MessageList';
 import { useMessages } from '@/components/messages/useMessages';
 import { useAct } from '@/hooks/useOperation';
 import { useRoomForAside } from '@/hooks/useWide';
@@ -66,7 +66,10 @@ export function TicketScreen() {
         )
       }
     >
-      <Loaded answer={{ data: ticket ?? undefined, error: ticket === null && new Refusal('not_found') }}>
+      <Loaded
+        skeleton={messagesSkeleton}
+        answer={{ data: ticket ?? undefined, error: ticket === null && new Refusal('not_found') }}
+      >
         {(loaded) => (
           <>
             <Chat key={id} ticket={loaded} />

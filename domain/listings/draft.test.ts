@@ -1,5 +1,7 @@
+import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { contentOf, emptyDraft, faultsOf } from './draft';
+import { currencyCodes } from '../money/currencies';
+import { contentOf, draftOf, emptyDraft, faultsOf } from './draft';
 import { NO_REPUTATION } from './listing';
 import { publicCopy } from './publicCopy';
 
@@ -75,4 +77,22 @@ describe('the public copy', () => {
       clothingOptional: true,
     });
   });
+});
+
+test('a published listing turns back into a draft with the same prices, in every currency', () => {
+  const amount = fc.integer({ min: 1, max: 2_000_000 });
+  const pricing = fc.record({
+    currency: fc.constantFrom(...currencyCodes),
+    nightlyPrice: amount,
+    cleaningFee: amount,
+    taxPerGuestNight: amount,
+    taxBasisPoints: fc.integer({ min: 0, max: 10_000 }),
+  });
+  fc.assert(
+    fc.property(pricing, (prices) => {
+      const content = { ...contentOf(ready), ...prices };
+      expect(contentOf(draftOf(content))).toEqual(content);
+    }),
+    { seed: 1, numRuns: 2_000 },
+  );
 });

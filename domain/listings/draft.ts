@@ -1,8 +1,10 @@
 import type { Point } from '../geo';
 import { limits } from '../limits';
+import { toMajor } from '../money/amounts';
 import { exponentOf, toDollars, type Currency } from '../money/currencies';
 import type { Pricing } from '../money/quote';
 import { readAmount } from '../money/typed';
+import { pick } from '../pick';
 import type { StayKind } from './catalogue';
 import type { ListingContent } from './listing';
 
@@ -144,4 +146,19 @@ export function contentOf(draft: Draft): ListingContent {
     lat: pin?.lat ?? 0,
     lng: pin?.lng ?? 0,
   };
+}
+
+/** The draft that would publish as this content. */
+export function draftOf(content: ListingContent): Draft {
+  const typed = (amount: number) => String(toMajor(amount, content.currency) || '');
+  const draft: Draft = {
+    ...content,
+    pin: pick(content, 'lat', 'lng'),
+    pinConfirmed: true,
+    nightlyPrice: typed(content.nightlyPrice),
+    cleaningFee: typed(content.cleaningFee),
+    taxPerGuestNight: typed(content.taxPerGuestNight),
+    taxPercent: String(content.taxBasisPoints / 100 || ''),
+  };
+  return pick(draft, ...(Object.keys(emptyDraft) as (keyof Draft)[]));
 }

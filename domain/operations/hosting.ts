@@ -76,6 +76,8 @@ export interface ListingRow {
   id: string;
   status: ListingStatus;
   takenDown: boolean;
+  /** Whether it has edits that guests cannot see yet. */
+  hasChanges: boolean;
   title: string;
   city: string;
   cover: string | null;
@@ -124,6 +126,7 @@ export const hostingOperations = {
     500,
     ofListing.extend({ status: z.enum(['published', 'paused', 'removed']) }),
   ).gives(),
+  discardChanges: acts('member', 300, ofListing).gives(),
   discardPhoto: acts('member', 600, ofListing.extend({ photoId: id })).gives(),
 
   getHostSummary: reads('member', nothing).gives<HostSummary>(),

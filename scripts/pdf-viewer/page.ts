@@ -37,7 +37,7 @@ async function pictureOf(page: PDFPageProxy): Promise<HTMLImageElement> {
   if (!canvasContext) throw new Error('No canvas is available to draw the page on');
   await page.render({ canvasContext, viewport }).promise;
   // A browser shrinks an image smoothly, where it would drop a canvas's thin strokes.
-return Object.assign(new Image(), { src: canvas.toDataURL(), alt: '' });
+  return Object.assign(new Image(), { src: canvas.toDataURL(), alt: '' });
 }
 
 async function show(base64: string): Promise<void> {

@@ -10,7 +10,14 @@ const pulse = {
   animationDirection: 'alternate',
 } as const;
 
-export function Skeleton({ height = 112, count = 3 }: { height?: number; count?: number }) {
+interface SkeletonProps {
+  height?: number;
+  count?: number;
+  /** For a screen whose content brings its own padding. */
+  padded?: boolean;
+}
+
+export function Skeleton({ height = 112, count = 3, padded }: SkeletonProps) {
   const { t } = useTranslation();
   const colors = useColors();
   const still = useReducedMotion();
@@ -19,7 +26,7 @@ export function Skeleton({ height = 112, count = 3 }: { height?: number; count?:
       accessible
       role="progressbar"
       aria-label={t('common.loading')}
-      style={[styles.stack, !still && pulse]}
+      style={[styles.stack, padded && styles.padded, !still && pulse]}
     >
       {Array.from({ length: count }, (_, index) => (
         <View key={index} style={[styles.block, { height, backgroundColor: colors.tints.neutral }]} />
@@ -30,5 +37,6 @@ export function Skeleton({ height = 112, count = 3 }: { height?: number; count?:
 
 const styles = StyleSheet.create({
   stack: { gap: space.l },
+  padded: { padding: space.l },
   block: { borderRadius: corners.card },
 });

@@ -177,6 +177,36 @@ test('a host cancels with a reason, and the guest is shown other stays and saves
   await see(guestPage, 'Nothing saved yet');
 });
 
+test('declining a request asks first', async ({ open, world, cast: { host, guest } }) => {
+  const { id } = await guest.book(await host.publish({ instantBook: false }), world.dates(30));
+  const status = async () => (await guest.call('getBooking', { bookingId: id })).booking.status;
+  const page = await open(host);
+  await page.goto('/host');
+  await tap(page, 'Decline');
+  await see(page, 'Decline this request?');
+  expect(await status()).toBe('requested');
+  await tap(page, 'Yes, decline it');
+  await see(page, 'Nobody is waiting for an answer.');
+  expect(await status()).toBe('declined');
+});
+
+test('an edit that was left unpublished is marked, and can be thrown away', async ({
+  open,
+  cast: { host, listingId },
+}) => {
+  const page = await open(host);
+  await page.goto(`/host/listings/${listingId}?step=price`);
+  await field(page, 'Price a night').fill('7');
+  await tap(page, 'Back');
+  await tap(page, /Lilac.*Unpublished changes/);
+  await tap(page, 'Throw changes away');
+  await tap(page, 'Throw away');
+  await tap(page, /Lilac.*Live$/);
+  await tap(page, 'Edit');
+  await choose(page, 'tab', 'Price');
+  await expect(field(page, 'Price a night')).toHaveValue('100');
+});
+
 test('a listing is paused, duplicated and removed, and its earnings export', async ({
   open,
   world,

@@ -20,6 +20,7 @@ test('started with the server out of reach, the app shows results, a stay and an
   await tap(page, /Boathouse/);
   await expect.poll(() => browserStorage(page)).toContain('getStay');
   await page.goto('/trips');
+  await see(page, 'Confirmed');
   await expect.poll(() => browserStorage(page)).toContain('Hidden Lane');
 
   await page.route(isServer, (route) => route.abort());
@@ -34,7 +35,7 @@ test('started with the server out of reach, the app shows results, a stay and an
   await see(page, 'Hidden Lane 7');
 
   await page.goto('/inbox');
-  await see(page, 'Not saved on this phone');
+  await see(page, 'Not available offline');
   await page.unroute(isServer);
   await see(page, 'Booked and paid');
   await seeNo(page, 'You’re offline');

@@ -45,6 +45,22 @@ describe('publishing', () => {
     expect(await isHost()).toBe(true);
   });
 
+  test('an unpublished edit is marked, and only its host can throw it away, with its new photo', async () => {
+    const marked = async () => (await host.call('listMyListings')).items[0].hasChanges;
+    const { draft } = await host.call('openDraft', { listingId });
+    await host.edit(listingId, { nightlyPrice: '100,00', title: ` ${draft.title} ` });
+    expect(await marked()).toBe(false);
+
+    const photoId = await upload(await samplePhoto());
+    await host.edit(listingId, { nightlyPrice: '7', photos: [photoId] });
+    await refused((await scene.member()).call('discardChanges', { listingId }), 'not_found');
+    expect(await marked()).toBe(true);
+
+    await host.call('discardChanges', { listingId });
+    expect([(await host.call('openDraft', { listingId })).draft, await marked()]).toEqual([draft, false]);
+    expect((await scene.ctx.store.photos.get()).docs.map(({ id }) => id)).toEqual(draft.photos);
+  });
+
   test('an edit stays unseen until it is published; a price, pause or block shows in the next search', async () => {
     await host.edit(listingId, { nightlyPrice: '79,90', title: ' Cheaper loft ' });
     await setStatus('paused');

@@ -4,6 +4,7 @@ import type { ListingRow } from '@domain/operations/hosting';
 import type { Handler } from '../core/callers';
 import { pageOf } from '../core/paging';
 import { read, readAll } from '../core/store';
+import { hasChanges, restoreDraft } from './changes';
 import { createDraft, newListingId, ownDraft } from './drafts';
 import { changeListing, removeListing } from './lifecycle';
 import { areaFor, checkCountry } from './location';
@@ -41,6 +42,9 @@ export const setListingStatus: Handler<'setListingStatus'> = async (ctx, { listi
   if (!changed) refuse('not_found');
 };
 
+export const discardChanges: Handler<'discardChanges'> = (ctx, { listingId }, { uid }) =>
+  restoreDraft(ctx, listingId, uid);
+
 export const discardPhoto: Handler<'discardPhoto'> = async (ctx, { listingId, photoId }, { uid }) => {
   await ownDraft(ctx, listingId, uid);
   await eraseUnusedPhotos(ctx, listingId, [photoId]);
@@ -59,6 +63,7 @@ export const listMyListings: Handler<'listMyListings'> = async (ctx, { cursor },
       cover: photos[0] ?? null,
       status: live?.status ?? 'draft',
       takenDown: live?.takenDown ?? false,
+      hasChanges: live !== undefined && hasChanges(draft, live),
       price: live ? { amount: live.nightlyPrice, currency: live.currency } : null,
     };
   });

@@ -36,6 +36,8 @@ const Bubble = memo(function Bubble({ body, event, sentAt, isOwn, caption }: Bub
   );
 });
 
+export const messagesSkeleton = <Skeleton padded height={56} />;
+
 interface MessageListProps {
   pages: Pages<Message>;
   /** Whose messages go on the right. */
@@ -48,14 +50,7 @@ export function MessageList({ pages, ownId, captionOf, below }: MessageListProps
   const { t } = useTranslation();
   const older = () => pages.hasNextPage && !pages.isFetchingNextPage && pages.fetchNextPage?.();
   return (
-    <Loaded
-      answer={pages}
-      skeleton={
-        <View style={styles.list}>
-          <Skeleton height={56} />
-        </View>
-      }
-    >
+    <Loaded answer={pages} skeleton={messagesSkeleton}>
       {(messages) =>
         messages.length === 0 ? (
           <Empty icon="message-outline" title={t('inbox.none')} text={t('inbox.start')} />

@@ -14,6 +14,7 @@ import { Note } from '@/components/Type';
 import { OutOfSight } from '@/components/booking/PrivateTrips';
 import { Screen } from '@/components/layouts/Screen';
 import { Composer } from '@/components/messages/Composer';
+import { messagesSkeleton } from '@/components/messages/MessageList';
 import { useIsHidden } from '@/hooks/useInSight';
 import { useAct, useRead } from '@/hooks/useOperation';
 import type { MemberProps } from '@/screens/membersOnly';
@@ -91,7 +92,7 @@ export function ThreadScreen({ user }: MemberProps) {
       actions={thread?.kind === 'booking' && <ThreadOptions thread={thread} />}
       footer={footer}
     >
-      <Loaded answer={answer}>
+      <Loaded answer={answer} skeleton={messagesSkeleton}>
         {({ otherId }) =>
           hidden ? (
             <OutOfSight />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Refusal } from '@domain/errors';
 import { Action } from '@/components/Action';
 import { Loaded } from '@/components/Loaded';
+import { Skeleton } from '@/components/Skeleton';
 import { ErrorNote } from '@/components/Status';
 import { OutOfSight } from '@/components/booking/PrivateTrips';
 import { Screen } from '@/components/layouts/Screen';
@@ -39,6 +40,7 @@ export function InvoiceScreen() {
       footer={footer}
     >
       <Loaded
+        skeleton={<Skeleton padded height={480} count={1} />}
         answer={
           failedUrl === answer.data?.pdfUrl
             ? { ...answer, data: undefined, error: new Refusal('unexpected') }

@@ -3,10 +3,11 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { monthOf } from '@domain/dates';
-import { Screen } from '@/components/layouts/Screen';
 import { Loaded } from '@/components/Loaded';
 import { Skeleton } from '@/components/Skeleton';
+import { Screen } from '@/components/layouts/Screen';
 import { useRead } from '@/hooks/useOperation';
+import { useDraft } from '../editor/useDraft';
 import { Nights } from './Nights';
 import { OtherSites } from './OtherSites';
 
@@ -34,7 +35,7 @@ export function CalendarScreen() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <Screen title={t('steps.calendar')} parent="/host/listings">
+    <Screen title={t('steps.calendar')} subtitle={useDraft(id).draft?.title ?? ''} parent="/host/listings">
       <CalendarPanel listingId={id} />
     </Screen>
   );
