@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { invisibleOnWeb, sizes, space, useColors } from '@/theme';
@@ -37,6 +37,8 @@ export function Screen({
   const colors = useColors();
   const { bottom, left, right } = useSafeAreaInsets();
   const focused = useIsFocused();
+  // Hiding restyles everything in a screen, so it waits until the screen on top has been drawn.
+  const covered = !useDeferredValue(focused) && !focused;
   const page = [styles.page, { maxWidth }];
   const scrolling = (content: ReactNode) => (
     <ScrollView
@@ -65,7 +67,7 @@ export function Screen({
       behavior="padding"
       style={[
         styles.fill,
-        !focused && invisibleOnWeb,
+        covered && invisibleOnWeb,
         { backgroundColor: colors.background, paddingLeft: left, paddingRight: right },
       ]}
     >

@@ -1,12 +1,12 @@
 import { keepPreviousData } from '@tanstack/react-query';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { limits } from '@domain/limits';
 import type { Place } from '@domain/search/places';
 import { Card } from '@/components/Card';
 import { Field } from '@/components/Field';
-import { Loaded } from '@/components/Loaded';
-import { PlaceRow, placeKey } from '@/components/PlaceRow';
-import { Skeleton } from '@/components/Skeleton';
+import { PagedRows } from '@/components/Paged';
+import { placeKey, PlaceRow } from '@/components/PlaceRow';
 import { Note } from '@/components/Type';
 import { useDebounced } from '@/hooks/useDebounced';
 import { useRead } from '@/hooks/useOperation';
@@ -20,14 +20,38 @@ interface PlaceFieldProps {
   onSubmit(): void;
 }
 
+const SUGGESTIONS_SHOWN = 5;
+
+const Suggestions = memo(function Suggestions({
+  text,
+  onChoose,
+}: Pick<PlaceFieldProps, 'text' | 'onChoose'>) {
+  const { t } = useTranslation();
+  const answer = useRead(
+    'findPlaces',
+    { text },
+    { enabled: text !== '', placeholderData: keepPreviousData, staleTime: Infinity },
+  );
+  return (
+    <Card>
+      <PagedRows
+        pages={{
+          data: answer.data?.places.slice(0, SUGGESTIONS_SHOWN),
+          error: answer.error,
+          refetch: answer.refetch,
+        }}
+        keyOf={placeKey}
+        empty={<Note>{t('errors.place_unknown')}</Note>}
+      >
+        {(place) => <PlaceRow place={place} onPress={() => onChoose(place)} />}
+      </PagedRows>
+    </Card>
+  );
+});
+
 export function PlaceField({ text, suggesting, error, onType, onChoose, onSubmit }: PlaceFieldProps) {
   const { t } = useTranslation();
   const asked = useDebounced(text.trim(), 80);
-  const answer = useRead(
-    'findPlaces',
-    { text: asked },
-    { enabled: suggesting && asked !== '', placeholderData: keepPreviousData, staleTime: Infinity },
-  );
   return (
     <>
       <Field
@@ -41,23 +65,7 @@ export function PlaceField({ text, suggesting, error, onType, onChoose, onSubmit
         autoComplete="off"
         enterKeyHint="search"
       />
-      {suggesting && (
-        <Card>
-          <Loaded answer={answer} skeleton={<Skeleton height={44} count={2} />}>
-            {({ places }) =>
-              places.length ? (
-                places
-                  .slice(0, 5)
-                  .map((place) => (
-                    <PlaceRow key={placeKey(place)} place={place} onPress={() => onChoose(place)} />
-                  ))
-              ) : (
-                <Note>{t('errors.place_unknown')}</Note>
-              )
-            }
-          </Loaded>
-        </Card>
-      )}
+      {suggesting && <Suggestions text={asked} onChoose={onChoose} />}
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Chip } from '@/components/Chips';
@@ -10,7 +11,7 @@ import { datesIn, type Params } from './params';
 import { showResults } from './showResults';
 import { useLocationPermission } from './usePosition';
 
-export function Shortcuts({ trip }: { trip: Params }) {
+export const Shortcuts = memo(function Shortcuts({ trip }: { trip: Params }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { searches } = useRecentSearches();
@@ -41,7 +42,7 @@ export function Shortcuts({ trip }: { trip: Params }) {
       })}
     </Line>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // The room is kept while the location permission is being looked up.
