@@ -1,8 +1,10 @@
+import pMap from 'p-map';
 import { mergeRanges, type DateRange } from '@domain/dates';
 import { isRefusal, refuse } from '@domain/errors';
 import { replaceImported, type CalendarFeed } from '@domain/listings/calendar';
 import { stamp, type Context } from '../core/context';
-import { sweep } from '../core/paging';
+import { attempt } from '../core/failures';
+import { sweep, type Tally } from '../core/paging';
 import { read } from '../core/store';
 import { changeBlocks, horizonOf, type Horizon } from './calendar';
 
@@ -47,11 +49,22 @@ async function refreshFeed(ctx: Context, { id, listingId, hostId, url }: StoredF
   }
 }
 
-/** Stalest first, so that a run that is cut short does not leave the same feeds out every time. */
-export const refreshFeeds = (ctx: Context) =>
-  sweep(
+const FEEDS_AT_ONCE = 24;
+
+/**
+ * Stalest first, so that a run that is cut short does not leave the same feeds out every time. Those that failed
+ * last time go last, since their time-outs could use up the run.
+ */
+export async function refreshFeeds(ctx: Context): Promise<Tally> {
+  const failing: StoredFeed[] = [];
+  const tally = await sweep(
     'refreshing a feed',
     ctx.store.calendarFeeds.orderBy('lastSuccessAt').endAt(stamp(ctx)),
-    (feed) => refreshFeed(ctx, feed),
-    24,
+    async (feed) => (feed.lastError ? failing.push(feed) : refreshFeed(ctx, feed)),
+    FEEDS_AT_ONCE,
   );
+  await pMap(failing, (feed) => attempt('refreshing a feed', () => refreshFeed(ctx, feed)), {
+    concurrency: FEEDS_AT_ONCE,
+  });
+  return tally;
+}

@@ -117,6 +117,11 @@ test.each([
   expect(read(fileOf(`DTSTART:${start}|RRULE:${rule}`))).toBe(nights);
 });
 
+test('a yearly rule with several days and no month blocks them in every month', () => {
+  const nights = read(fileOf('DTSTART:20270101|RRULE:FREQ=YEARLY;BYMONTHDAY=1,15')).split(' ');
+  expect([nights.length, nights.at(-1)]).toEqual([24, '12-15/12-16']);
+});
+
 test('reads a thousand birthdays', () => {
   expect(read(fileOf(...Array(1000).fill('DTSTART:19500301|RRULE:FREQ=YEARLY')))).toBe('03-01/03-02');
 });

@@ -42,7 +42,8 @@ export function readRule(property: ICAL.Property, start: WallTime): Rule {
   if (!isSupported(parts) || start < EARLIEST_START) refuse('calendar_too_complex');
   if (!(Number(parts.count) > 0)) delete parts.count;
   // Google Calendar exports some birthdays without their month, which to the letter means every month.
-  if (parts.freq === 'YEARLY' && parts.bymonthday && !parts.byday && !parts.rscale) {
+  const isOnItsFirstDay = String(parts.bymonthday) === String(new Date(start).getUTCDate());
+  if (parts.freq === 'YEARLY' && isOnItsFirstDay && !parts.byday && !parts.rscale) {
     parts.bymonth ??= new Date(start).getUTCMonth() + 1;
   }
   return { start, parts, until: until === undefined ? undefined : readTime(property, until) };
