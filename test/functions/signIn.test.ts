@@ -111,6 +111,12 @@ describe('a code', () => {
     expect(await confirm(await askForCode())).toHaveProperty('token');
   });
 
+  test('counts the IPv6 networks of one site as one asker', async () => {
+    for (let line = 0; line < 30; line++) await sendFrom(`2001:db8:7:${line}::/64`);
+    await refused(sendFrom('2001:db8:7:ff::/64'), 'too_many_codes', { perDay: 30 });
+    expect(await sendFrom('2001:db8:8:0::/64')).toHaveProperty('challengeId');
+  });
+
   test('may be guessed at 15 times a day by a stranger, which does not shut the owner out', async () => {
     const guess = (answer) => callFrom('stranger', 'confirmSignInCode', answer);
     const answers = [];

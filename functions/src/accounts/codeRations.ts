@@ -12,8 +12,11 @@ const WRONG_TRIES_A_DAY = 300;
 // One asker gets only a share of either, so a stranger who spends theirs does not shut the owner out.
 const SHARES = 20;
 
+/** One home can hold hundreds of IPv6 networks, all within one /48. */
+const siteOf = (network: string) => network.split(':', 3).join(':');
+
 const rationsOf = (perDay: number, address: string, asker: string) => [
-  { perDay: perDay / SHARES, subject: [address, asker] },
+  { perDay: perDay / SHARES, subject: [address, siteOf(asker)] },
   { perDay, subject: [address] },
 ];
 
