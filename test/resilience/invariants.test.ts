@@ -162,6 +162,7 @@ test('a round that is too long for one run is carried on, and reports each findi
   const { latest: before } = await agent.call('getReconciliation');
   expect(await runBriefly(jobs.reconcile)).toEqual(before);
   expect(await runBriefly(jobs.reconcile)).toEqual(before);
+  expect(await runBriefly(jobs.resumeReconciling)).toEqual(before);
   const whole = await runBriefly(jobs.resumeReconciling);
   expect(inWords(sample, whole.findings)).toEqual([
     'index index_stray listing',

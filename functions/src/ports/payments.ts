@@ -27,6 +27,6 @@ export interface Payments {
   /** One that is turned down leaves `refunded` as it was, and is asked for again under the same `refundKey`. */
   refund(key: string, refundKey: string, amount: number): Promise<PaymentRecord>;
   lookUp(key: string): Promise<PaymentRecord | null>;
-  /** Every payment, a page at a time, for reconciliation. */
+  /** Every payment, a page at a time, for reconciliation. A cursor may be stored and used half an hour later. */
   list(cursor: string | null): Promise<{ records: PaymentRecord[]; next: string | null }>;
 }

@@ -17,17 +17,20 @@ const pausedRef = (ctx: Context) => ctx.store.reconciliations.doc('paused');
 const pausedRound = (ctx: Context) => read(pausedRef(ctx)) as Promise<Round | undefined>;
 
 async function run(ctx: Context, from: Round) {
+  const known = from.total;
   const deadline = later(ctx.now(), TIME_FOR_A_RUN);
   const round = await advance(ctx, from, () => ctx.now() >= deadline);
   const { unfinished, ...result } = round;
   if (Object.keys(unfinished).length) await pausedRef(ctx).set(round);
   else await ctx.db.batch().set(latestReconciliation(ctx), result).delete(pausedRef(ctx)).commit();
-  if (result.total) write({ severity: 'ERROR', message: 'The books do not agree', findings: result.total });
+  if (result.total > known)
+    write({ severity: 'ERROR', message: 'The books do not agree', findings: result.total });
   return { findings: result.total };
 }
 
-/** A round that outlasts its day is carried on, or the last records would never be reached. */
-export const reconcile = async (ctx: Context) => run(ctx, (await pausedRound(ctx)) ?? newRound(ctx));
+/** A round that outlasts its day is left to the job that resumes it, or the last records would never be reached. */
+export const reconcile = async (ctx: Context) =>
+  (await pausedRound(ctx)) ? undefined : run(ctx, newRound(ctx));
 
 export async function resumeReconciling(ctx: Context) {
   const paused = await pausedRound(ctx);
