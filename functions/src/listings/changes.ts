@@ -4,9 +4,9 @@ import { contentOf, draftOf, type Draft } from '@domain/listings/draft';
 import type { HostListing } from '@domain/listings/listing';
 import { draftSchema } from '@domain/operations/hosting';
 import type { Context } from '../core/context';
-import { read } from '../core/store';
+import { read, readExisting } from '../core/store';
 import { ownDraft } from './drafts';
-import { eraseUnusedPhotos } from './unusedPhotos';
+import { eraseUnusedPhotos, retirePhotos } from './unusedPhotos';
 
 /** Whether publishing would change anything. "80" and "80,00" are one price, and stray spaces do not count. */
 export function hasChanges(draft: Draft, live: HostListing): boolean {
@@ -16,11 +16,20 @@ export function hasChanges(draft: Draft, live: HostListing): boolean {
 
 /** Puts the draft back to what guests see. */
 export async function restoreDraft(ctx: Context, id: string, uid: string): Promise<void> {
-  const { photos } = await ctx.db.runTransaction(async (tx) => {
+  const added = await ctx.db.runTransaction(async (tx) => {
     const draft = await ownDraft(ctx, id, uid, tx);
     const live = (await read(ctx.store.hostListings.doc(id), tx)) ?? refuse('not_found');
+    const photos = await readExisting(
+      ctx.store.photos,
+      draft.photos.filter((photoId) => !live.photos.includes(photoId)),
+      tx,
+    );
     tx.update(ctx.store.drafts.doc(id), { draft: draftOf(live) });
-    return draft;
+    return retirePhotos(
+      ctx,
+      tx,
+      photos.filter((photo) => photo.listingId === id),
+    );
   });
-  await eraseUnusedPhotos(ctx, id, photos);
+  await eraseUnusedPhotos(ctx, id, added);
 }

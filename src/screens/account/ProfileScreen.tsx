@@ -17,11 +17,10 @@ import { Screen } from '@/components/layouts/Screen';
 import { useRuntime } from '@/config/runtime';
 import { useDisplayCurrency, useFormat } from '@/hooks/useFormat';
 import { useSignOut } from '@/hooks/useSignOut';
-import { memberPart, SignInPrompt } from '@/screens/membersOnly';
+import { memberPart, SignInPrompt, useMemberOnTheWay } from '@/screens/membersOnly';
 import { call } from '@/services/calls.service';
 import { usePreferences } from '@/stores/preferences';
 import { useSession } from '@/stores/session';
-import { useMemberOnTheWay } from '../membersOnly';
 
 const Identity = memberPart((parts) => parts.Identity);
 const PayoutDetailsRow = memberPart((parts) => parts.PayoutDetailsRow);

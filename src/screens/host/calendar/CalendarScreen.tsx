@@ -7,7 +7,7 @@ import { Loaded } from '@/components/Loaded';
 import { Skeleton } from '@/components/Skeleton';
 import { Screen } from '@/components/layouts/Screen';
 import { useRead } from '@/hooks/useOperation';
-import { useDraft } from '../editor/useDraft';
+import { useStoredDraft } from '../editor/useDraft';
 import { Nights } from './Nights';
 import { OtherSites } from './OtherSites';
 
@@ -35,7 +35,11 @@ export function CalendarScreen() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <Screen title={t('steps.calendar')} subtitle={useDraft(id).draft?.title ?? ''} parent="/host/listings">
+    <Screen
+      title={t('steps.calendar')}
+      subtitle={useStoredDraft(id).data?.draft.title ?? ''}
+      parent="/host/listings"
+    >
       <CalendarPanel listingId={id} />
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Hero } from '@/components/Card';
 import { alongWith, Loaded } from '@/components/Loaded';
@@ -21,21 +21,20 @@ import { YearSoFar } from './YearSoFar';
 export function DashboardScreen({ user: { displayName, isHost } }: MemberProps) {
   const { t } = useTranslation();
   const roomy = useRoomForAside();
-  const [year] = useState(() => new Date().getFullYear());
+
   const hosting = { enabled: isHost };
   const summary = useRead('getHostSummary', {}, hosting);
-  const earnings = useRead('getEarnings', { year }, hosting);
   const requests = usePages('listHostedStays', { group: 'pending' }, hosting);
   const upcoming = usePages('listHostedStays', { group: 'upcoming' }, hosting);
   const listings = usePages('listMyListings', {});
-  const answer = alongWith(summary, earnings, requests, upcoming, listings);
+  const answer = alongWith(summary, requests, upcoming, listings);
   const skew = requests.lastPage ? Date.parse(requests.lastPage.now) - requests.dataUpdatedAt : 0;
   useEffect(() => void usePreferences.setState({ mode: 'host' }), []);
 
   const figures = answer.data && (
     <>
-      <YearSoFar year={year} rows={earnings.data?.rows ?? []} />
       <Occupancy {...answer.data} />
+      <YearSoFar />
     </>
   );
   const listingCards = Boolean(listings.data?.length) && (

@@ -35,9 +35,12 @@ let lastSave = Promise.resolve();
 export const flushDraft = (listingId: string) =>
   (lastSave = Promise.allSettled([lastSave]).then(() => saveUnsaved(listingId)));
 
+export const useStoredDraft = (listingId: string) =>
+  useRead('openDraft', { listingId }, { staleTime: Infinity, gcTime: 0 });
+
 /** An edit goes to the phone's storage at once and to the server a moment later, so closing the app loses nothing. */
 export function useDraft(listingId: string) {
-  const answer = useRead('openDraft', { listingId }, { staleTime: Infinity, gcTime: 0 });
+  const answer = useStoredDraft(listingId);
   const unsaved = useUnsavedDrafts((drafts) => drafts[listingId]);
   const online = useOnline();
   const { run: save, error: saveError } = useTask(flushDraft);

@@ -8,6 +8,7 @@ import { Sheet } from '@/components/Sheet';
 import { ErrorNote } from '@/components/Status';
 import { act, useAct } from '@/hooks/useOperation';
 import { useUnsavedDrafts } from '@/stores/history';
+import { flushDraft } from '../editor/useDraft';
 
 interface ListingOptionsProps {
   listing: ListingRow;
@@ -31,8 +32,10 @@ export function ListingOptions({
   const irreversible = {
     remove: () => act('setListingStatus', { listingId, status: 'removed' }),
     async discard() {
-      await act('discardChanges', { listingId });
       useUnsavedDrafts.setState({ [listingId]: undefined });
+      // A save that is still under way would bring the changes back.
+      await flushDraft(listingId);
+      await act('discardChanges', { listingId });
     },
   };
 
