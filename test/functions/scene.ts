@@ -3,7 +3,7 @@ import { expect } from 'vitest';
 import { serveFile } from '@server/fileRoutes';
 import { openWorld } from '../support/world';
 
-export const NOW = '2027-06-01T10:00:00.000Z';
+const NOW = '2027-06-01T10:00:00.000Z';
 export const BERLIN = { lat: 52.5, lng: 13.42, radiusKm: 20 };
 
 const dayInJune = (day) => `2027-06-${String(day).padStart(2, '0')}`;

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { reviewObstacle } from '@domain/bookings/booking';
@@ -14,8 +13,9 @@ import { Row } from '@/components/Row';
 import { ErrorNote } from '@/components/Status';
 import { Toggle } from '@/components/Toggle';
 import { Note } from '@/components/Type';
+import { useBookingThread } from '@/components/booking/useBookingThread';
 import { addToCalendar } from '@/device/calendar';
-import { act, useAct, useTask } from '@/hooks/useOperation';
+import { act, useTask } from '@/hooks/useOperation';
 import { forgetSearches } from '@/stores/history';
 import { useActivity, useSession } from '@/stores/session';
 import { flash } from '@/utils/flash';
@@ -30,7 +30,7 @@ interface ActionsProps {
 export function Contact({ view: { booking, role, other }, now }: ActionsProps) {
   const { t } = useTranslation();
   const [reviewing, setReviewing] = useState(false);
-  const message = useAct('openBookingThread', ({ threadId }) => router.push(`/inbox/${threadId}`));
+  const message = useBookingThread(booking.id);
   const obstacle = role === 'guest' ? reviewObstacle(booking, now) : 'review_not_open';
   return (
     <Card>
@@ -46,7 +46,7 @@ export function Contact({ view: { booking, role, other }, now }: ActionsProps) {
         icon="message-outline"
         label={t('booking.message')}
         busy={message.busy}
-        onPress={() => message.run({ bookingId: booking.id })}
+        onPress={message.open}
       />
       {reviewing && <ReviewSheet bookingId={booking.id} onClose={() => setReviewing(false)} />}
     </Card>

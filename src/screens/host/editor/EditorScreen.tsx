@@ -63,6 +63,7 @@ export function EditorScreen() {
         )}
         <Publisher
           listingId={listingId}
+          draft={draft}
           prominent={!next}
           disabled={uploads.busy}
           onTry={() => setTriedToPublish(true)}

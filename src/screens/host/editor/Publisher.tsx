@@ -1,31 +1,35 @@
 import { useTranslation } from 'react-i18next';
-import { isRefusal } from '@domain/errors';
-import type { DraftFault, EditorStep } from '@domain/listings/draft';
+import { isRefusal, refuse } from '@domain/errors';
+import { faultsOf, type Draft, type DraftFault, type EditorStep } from '@domain/listings/draft';
 import { Action } from '@/components/Action';
 import { Row } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
 import { Body, Note } from '@/components/Type';
 import { useErrorText } from '@/hooks/useErrorText';
 import { act, useTask } from '@/hooks/useOperation';
+import { useSession } from '@/stores/session';
 import { flash } from '@/utils/flash';
 import { goToTop } from '@/utils/navigation';
 import { flushDraft } from './useDraft';
 
 interface PublisherProps {
   listingId: string;
+  draft: Draft;
   prominent: boolean;
   disabled: boolean;
   onTry(): void;
   onGoTo(step: EditorStep): void;
 }
 
-export function Publisher({ listingId, prominent, disabled, onTry, onGoTo }: PublisherProps) {
+export function Publisher({ listingId, draft, prominent, disabled, onTry, onGoTo }: PublisherProps) {
   const { t } = useTranslation();
   const errorText = useErrorText();
+  const hasPledged = useSession(({ user }) => Boolean(user?.pledgedAt));
   const { run, busy, error, reset } = useTask(async (acceptPledge: boolean) => {
     onTry();
     try {
       await flushDraft(listingId);
+      if (!hasPledged && !acceptPledge && faultsOf(draft).length === 0) refuse('pledge_required');
       await act('publishListing', { listingId, acceptPledge });
       flash(t('editor.published'));
       goToTop('/host/listings');

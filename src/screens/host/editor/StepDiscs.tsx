@@ -81,5 +81,5 @@ const styles = StyleSheet.create({
     padding: space.xs,
     borderRadius: corners.control,
   },
-  progress: { paddingHorizontal: space.l },
+  progress: { paddingHorizontal: space.l, paddingBottom: space.xs },
 });
