@@ -12,7 +12,7 @@ import { watchSession } from '@/services/session.service';
 import { loadStores } from '@/stores/create';
 import { usePreferences } from '@/stores/preferences';
 import { useSession } from '@/stores/session';
-import { fontFiles } from '@/theme/fonts';
+import { fontFiles, iconFont } from '@/theme/fonts';
 import { useSignOut } from './useSignOut';
 
 function useLanguage(): Language {
@@ -29,6 +29,8 @@ export function useStartUp(): boolean {
   const [restored, setRestored] = useState(false);
   const [translated, setTranslated] = useState(false);
   const [fontsLoaded, fontsFailed] = useFonts(fontFiles);
+  // Too large to wait for, but asked for now: in a browser, a font that is added later makes the others load again.
+  useFonts(iconFont);
   const uid = useSession((session) => session.uid);
   const language = useLanguage();
   const signOut = useSignOut();

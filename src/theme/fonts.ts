@@ -1,5 +1,8 @@
 import { Roboto_400Regular } from '@expo-google-fonts/roboto/400Regular';
 import { Roboto_500Medium } from '@expo-google-fonts/roboto/500Medium';
 import { Roboto_700Bold } from '@expo-google-fonts/roboto/700Bold';
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 
 export const fontFiles = { Roboto_400Regular, Roboto_500Medium, Roboto_700Bold };
+
+export const iconFont = MaterialCommunityIcons.font;

@@ -20,7 +20,12 @@ export const LARGEST_TEXT_SCALE = 2;
 /** Out of sight and out of the keyboard's reach, with its layout kept. */
 export const invisibleOnWeb = Platform.select({ web: { visibility: 'hidden' } as ViewStyle });
 
-const face = (fontFamily: string) => ({ fontFamily, fontWeight: 'normal', letterSpacing: 0 }) as const;
+const face = (name: string) =>
+  ({
+    fontFamily: Platform.select({ web: `${name}, sans-serif`, default: name }),
+    fontWeight: 'normal',
+    letterSpacing: 0,
+  }) as const;
 const [regular, medium, bold] = [face('Roboto_400Regular'), face('Roboto_500Medium'), face('Roboto_700Bold')];
 
 const fonts = {

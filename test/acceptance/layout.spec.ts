@@ -1,17 +1,5 @@
 import { brokenTextOn } from './brokenText';
-import {
-  button,
-  checkoutPath,
-  choose,
-  dayButton,
-  expect,
-  field,
-  fillCard,
-  see,
-  tap,
-  test,
-  text,
-} from './fixtures';
+import { button, choose, dayButton, expect, field, fillCard, see, tap, test, text } from './fixtures';
 
 test('long words and large sums stay whole on the smallest phone', async ({
   open,
@@ -19,13 +7,17 @@ test('long words and large sums stay whole on the smallest phone', async ({
   cast: { host, guest },
 }) => {
   const listingId = await host.publish({
+    instantBook: false,
     currency: 'IDR',
     nightlyPrice: '148500000,50',
     cleaningFee: '2500000,50',
   });
-  const page = await open(guest, { locale: 'de-DE', viewport: { width: 320, height: 568 } });
-  await page.goto(checkoutPath(listingId, world.dates(30, 28)));
-  await see(page, 'Reinigungsgebühr');
+  const page = await open(guest, { locale: 'fr-FR', viewport: { width: 320, height: 568 } });
+  await page.goto(`/stays/${listingId}?${new URLSearchParams(world.dates(30, 28))}`);
+  await see(page, 'Frais de ménage');
+  expect(await brokenTextOn(page)).toEqual([]);
+  await tap(page, 'Faire une demande');
+  await see(page, 'Paiement');
   expect(await brokenTextOn(page)).toEqual([]);
 });
 

@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { NoticeKind } from '@domain/messages/notice';
 import { Card } from '@/components/Card';
-import type { IconName } from '@/components/Icon';
+import { Icon, type IconName } from '@/components/Icon';
 import { Empty, Loaded } from '@/components/Loaded';
 import { Row } from '@/components/Row';
-import { Label } from '@/components/Type';
 import { Screen } from '@/components/layouts/Screen';
 import { useFormat } from '@/hooks/useFormat';
 import { useInSight } from '@/hooks/useInSight';
@@ -56,9 +56,9 @@ export function NoticesScreen({ user }: MemberProps) {
                   icon={icons[kind]}
                   end={
                     createdAt > seenBefore ? (
-                      <Label firm tone="primary">
-                        {t('notices.new')}
-                      </Label>
+                      <View accessible role="img" aria-label={t('notices.new')}>
+                        <Icon name="circle-medium" />
+                      </View>
                     ) : undefined
                   }
                   title={t(`noticeKinds.${kind}`)}

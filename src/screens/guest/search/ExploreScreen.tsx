@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { refuse } from '@domain/errors';
 import type { Place } from '@domain/search/places';
 import type { Destination } from '@domain/search/search';
@@ -22,6 +22,9 @@ import { Shortcuts } from './Shortcuts';
 import { TripChips } from './TripChips';
 import { placeParams, type Params } from './params';
 import { showResults } from './showResults';
+
+// On a shorter screen the greeting would push the suggestions behind the keyboard.
+const HEIGHT_FOR_GREETING = 700;
 
 export function ExploreScreen() {
   const { t } = useTranslation();
@@ -56,6 +59,8 @@ export function ExploreScreen() {
     setPlace(null);
     search.reset();
   };
+  const suggesting = !place && text.trim() !== '' && !search.error;
+  const isCramped = useWindowDimensions().height < HEIGHT_FOR_GREETING && suggesting;
   const fault = text.trim() ? errorText(search.error) : t('explore.placeNeeded');
 
   return (
@@ -66,13 +71,17 @@ export function ExploreScreen() {
       scrollKey={String(cardsTapped)}
     >
       <Hero>
-        <Greeting>{t('explore.greeting')}</Greeting>
-        <Body quiet>{t('explore.promise')}</Body>
+        {!isCramped && (
+          <>
+            <Greeting>{t('explore.greeting')}</Greeting>
+            <Body quiet>{t('explore.promise')}</Body>
+          </>
+        )}
         <Column style={inOneRow && styles.row}>
           <Column grow={inOneRow}>
             <PlaceField
               text={text}
-              suggesting={!place && text.trim() !== '' && !search.error}
+              suggesting={suggesting}
               error={search.error && !place ? fault : undefined}
               onType={type}
               onChoose={choose}

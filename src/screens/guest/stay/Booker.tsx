@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { lastFreeCancellationDay, nightsOf, objectionTo, type StayDates } from '@domain/bookings/stayRules';
 import { makeQuote } from '@domain/money/quote';
 import type { StayView } from '@domain/operations/search';
@@ -37,7 +38,6 @@ function TripPicker({ view: { listing, taken, clock }, dates, guests }: Trip & {
         clock={clock}
       />
       <Stepper
-        icon="account-multiple-outline"
         title={t('explore.guests')}
         value={guests}
         min={1}
@@ -98,8 +98,8 @@ export function BookingBar({
   return (
     <>
       <ErrorNote error={objection} />
-      <Line gap="m">
-        <Column gap="none" grow>
+      <Line wrap spread>
+        <Column gap="none" style={styles.price}>
           <Bold>{format.money(total ?? card.nightlyPrice, card.currency)}</Bold>
           <Small>
             {dates && total ? t('stay.inAll', { dates: format.shortStay(dates) }) : t('stay.aNight')}
@@ -107,12 +107,13 @@ export function BookingBar({
         </Column>
         {view?.isOwn ? (
           <Action
+            grow
             icon="pencil-outline"
             label={t('listings.edit')}
             onPress={() => router.push(`/host/listings/${card.id}`)}
           />
         ) : (
-          <Action online label={label} disabled={!view} onPress={proceed} />
+          <Action grow online label={label} disabled={!view} onPress={proceed} />
         )}
       </Line>
       {picking && view && (
@@ -137,3 +138,8 @@ export function BookingBar({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // It takes nearly all spare room, so the button is wide only once a long sum has pushed it to a line of its own.
+  price: { flexGrow: 100, flexShrink: 1 },
+});

@@ -5,14 +5,15 @@ import { photoPath } from '@domain/files';
 import { limits } from '@domain/limits';
 import { Action, IconAction } from '@/components/Action';
 import { Card, Section } from '@/components/Card';
-import { Meter } from '@/components/charts/Meter';
 import { Column, Line } from '@/components/Flex';
 import { Photo } from '@/components/Photo';
 import { ErrorNote, Pill } from '@/components/Status';
 import { Note } from '@/components/Type';
+import { Meter } from '@/components/charts/Meter';
 import { localCopyOf } from '@/device/files';
 import { pickPhotos } from '@/device/photos';
 import { useTask } from '@/hooks/useOperation';
+import { useCardColumns } from '@/hooks/useWide';
 import { fileUrl } from '@/services/files.service';
 import { space } from '@/theme';
 import { CropSheet } from './CropSheet';
@@ -27,6 +28,7 @@ export function PhotosStep({
 }: StepProps & { uploads: Uploads }) {
   const { t } = useTranslation();
   const [cropping, setCropping] = useState<Upload | null>(null);
+  const width = useCardColumns() > 1 ? '49%' : '100%';
   const room = limits.photos - photos.length;
   const pick = useTask(async () => (await pickPhotos(room)).forEach((uri) => add({ uri })));
   const startCrop = useTask(async (id: string) =>
@@ -67,43 +69,45 @@ export function PhotosStep({
           ),
         )}
       </Section>
-      {photos.map((id, index) => (
-        <Card key={id} flush>
-          <Photo
-            isPrivate
-            path={photoPath(id, 'card')}
-            label={t('stay.photo', { number: index + 1, total: photos.length })}
-            style={styles.photo}
-          />
-          {index === 0 && (
-            <View style={styles.cover}>
-              <Pill tone="good" icon="star" label={t('photos.cover')} />
-            </View>
-          )}
-          <Line spread style={styles.tools}>
-            <IconAction
-              icon="arrow-up"
-              label={t('photos.earlier')}
-              disabled={index === 0}
-              onPress={() => moveTo(id, index - 1)}
+      <Line wrap spread gap="m">
+        {photos.map((id, index) => (
+          <Card key={id} flush style={{ width }}>
+            <Photo
+              isPrivate
+              path={photoPath(id, 'card')}
+              label={t('stay.photo', { number: index + 1, total: photos.length })}
+              style={styles.photo}
             />
-            <IconAction
-              icon="arrow-down"
-              label={t('photos.later')}
-              disabled={index === photos.length - 1}
-              onPress={() => moveTo(id, index + 1)}
-            />
-            <IconAction
-              icon="star-outline"
-              label={t('photos.makeCover')}
-              disabled={index === 0}
-              onPress={() => moveTo(id, 0)}
-            />
-            <IconAction icon="crop" label={t('photos.crop')} onPress={() => startCrop.run(id)} />
-            <IconAction icon="delete-outline" label={t('common.remove')} onPress={() => remove.run(id)} />
-          </Line>
-        </Card>
-      ))}
+            {index === 0 && (
+              <View style={styles.cover}>
+                <Pill tone="good" icon="star" label={t('photos.cover')} />
+              </View>
+            )}
+            <Line spread style={styles.tools}>
+              <IconAction
+                icon="arrow-up"
+                label={t('photos.earlier')}
+                disabled={index === 0}
+                onPress={() => moveTo(id, index - 1)}
+              />
+              <IconAction
+                icon="arrow-down"
+                label={t('photos.later')}
+                disabled={index === photos.length - 1}
+                onPress={() => moveTo(id, index + 1)}
+              />
+              <IconAction
+                icon="star-outline"
+                label={t('photos.makeCover')}
+                disabled={index === 0}
+                onPress={() => moveTo(id, 0)}
+              />
+              <IconAction icon="crop" label={t('photos.crop')} onPress={() => startCrop.run(id)} />
+              <IconAction icon="delete-outline" label={t('common.remove')} onPress={() => remove.run(id)} />
+            </Line>
+          </Card>
+        ))}
+      </Line>
       {cropping && (
         <CropSheet
           uri={cropping.uri}
