@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/screens/DeadEnds';
+export { UnknownLinkScreen as default } from '@/screens/DeadEnds';

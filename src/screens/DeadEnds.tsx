@@ -1,15 +1,15 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Action } from '@/components/Action';
+import { Empty } from '@/components/Loaded';
+import { Body, Title } from '@/components/Type';
 import { Cover } from '@/components/layouts/Cover';
 import { Themed } from '@/components/layouts/Providers';
 import { Screen } from '@/components/layouts/Screen';
-import { Empty } from '@/components/Loaded';
-import { Body, Title } from '@/components/Type';
 import { dropOfflineCopy, queryClient } from '@/services/cache.service';
 import { goToTop } from '@/utils/navigation';
 
-export function NotFoundScreen() {
+export function UnknownLinkScreen() {
   const { t } = useTranslation();
   return (
     <Screen title={t('appName')}>

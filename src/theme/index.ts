@@ -73,12 +73,12 @@ const light = {
   land: '#F5F1EA',
 };
 
-export const lightTheme = { ...MD3LightTheme, fonts, colors: { ...MD3LightTheme.colors, ...light } };
+export const dayTheme = { ...MD3LightTheme, fonts, colors: { ...MD3LightTheme.colors, ...light } };
 
-export type Theme = typeof lightTheme;
+export type Theme = typeof dayTheme;
 export type Tone = keyof Theme['colors']['tints'];
 
-export const darkTheme: Theme = {
+export const nightTheme: Theme = {
   ...MD3DarkTheme,
   fonts,
   colors: {

@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { isBeingAccepted, type Booking } from '@domain/bookings/booking';
 import { DAY } from '@domain/dates';
 import { useErrorText } from '@/hooks/useErrorText';
+import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
 import { act, useTask } from '@/hooks/useOperation';
 import { flash } from '@/utils/flash';
 import { Action } from '../Action';
 import { ConfirmSheet } from '../ConfirmSheet';
 import { Line } from '../Flex';
+import { Row } from '../Row';
 import { Callout, Pill } from '../Status';
 
 /** `skew` is how far the server's clock is ahead of the phone's. */
@@ -21,6 +23,7 @@ export function Countdown({ booking, skew }: { booking: Booking; skew: number })
 
 export function RequestAnswer({ booking }: { booking: Booking }) {
   const { t } = useTranslation();
+  const format = useFormat();
   const errorText = useErrorText();
   const [declining, setDeclining] = useState(false);
   // The request leaves the screen once it is settled, whichever way, so the outcome is flashed.
@@ -55,7 +58,9 @@ export function RequestAnswer({ booking }: { booking: Booking }) {
           action={t('requests.declineConfirm')}
           onConfirm={() => answer(false)}
           onClose={() => setDeclining(false)}
-        />
+        >
+          <Row icon="calendar-remove-outline" title={booking.stay.title} detail={format.stay(booking)} />
+        </ConfirmSheet>
       )}
     </Line>
   );

@@ -10,7 +10,7 @@ import { missingSettings, useRuntime } from '@/config/runtime';
 import { useStartUp } from '@/hooks/useStartUp';
 import { queryClient } from '@/services/cache.service';
 import { usePreferences } from '@/stores/preferences';
-import { darkTheme, lightTheme } from '@/theme';
+import { dayTheme, nightTheme } from '@/theme';
 import '@/theme/page.css';
 import { Icon, type IconName } from '../Icon';
 import { Empty } from '../Loaded';
@@ -26,7 +26,7 @@ export function Themed({ children }: { children: ReactNode }) {
   const chosen = usePreferences(({ theme }) => theme);
   const system = useColorScheme();
   const dark = (chosen === 'auto' ? system : chosen) === 'dark';
-  const [theme, navigation] = dark ? [darkTheme, DarkTheme] : [lightTheme, DefaultTheme];
+  const [theme, navigation] = dark ? [nightTheme, DarkTheme] : [dayTheme, DefaultTheme];
   const { background } = theme.colors;
   return (
     <GestureHandlerRootView style={[styles.root, { backgroundColor: background }]}>

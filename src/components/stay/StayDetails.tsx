@@ -15,7 +15,7 @@ import { Gallery } from './Gallery';
 import { LawNotice } from './Notices';
 import { Rating } from './Rating';
 import { HouseRules, Tips } from './Tips';
-import { amenityIcons } from './icons';
+import { iconOfAmenity } from './icons';
 
 export function StayHeading({ card, photos }: { card: StayCard; photos?: string[] }) {
   const { t } = useTranslation();
@@ -72,7 +72,7 @@ export function StayOverview({ listing }: { listing: Listing }) {
           <Line wrap gap="m">
             {listing.amenities.map((name) => (
               <Line key={name} style={styles.amenity}>
-                <Icon name={amenityIcons[name]} size={20} />
+                <Icon name={iconOfAmenity[name]} size={20} />
                 <Note quiet={false}>{t(`amenities.${name}`)}</Note>
               </Line>
             ))}

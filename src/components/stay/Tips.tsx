@@ -4,7 +4,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { Section } from '../Card';
 import { Row } from '../Row';
 import { Body } from '../Type';
-import { tipIcons } from './icons';
+import { iconOfTip } from './icons';
 
 export function Tips({ tips }: Pick<StayFacts, 'tips'>) {
   const { t } = useTranslation();
@@ -12,7 +12,7 @@ export function Tips({ tips }: Pick<StayFacts, 'tips'>) {
   return (
     <Section title={t('stay.tips')}>
       {tips.map((tip, index) => (
-        <Row key={index} icon={tipIcons[tip.category]} title={tip.title} detail={tip.body} />
+        <Row key={index} icon={iconOfTip[tip.category]} title={tip.title} detail={tip.body} />
       ))}
     </Section>
   );

@@ -1,7 +1,7 @@
 import type { Amenity, StayKind, TipCategory } from '@domain/listings/catalogue';
 import type { IconName } from '../Icon';
 
-export const kindIcons: Record<StayKind, IconName> = {
+export const iconOfKind: Record<StayKind, IconName> = {
   entire: 'home-outline',
   private_room: 'door',
   shared_room: 'bunk-bed-outline',
@@ -10,7 +10,7 @@ export const kindIcons: Record<StayKind, IconName> = {
   bnb: 'coffee-outline',
 };
 
-export const amenityIcons: Record<Amenity, IconName> = {
+export const iconOfAmenity: Record<Amenity, IconName> = {
   wifi: 'wifi',
   pool: 'pool',
   remote_work: 'laptop',
@@ -33,7 +33,7 @@ export const amenityIcons: Record<Amenity, IconName> = {
   lift: 'elevator-passenger-outline',
 };
 
-export const tipIcons: Record<TipCategory, IconName> = {
+export const iconOfTip: Record<TipCategory, IconName> = {
   nightlife: 'glass-cocktail',
   food: 'silverware-fork-knife',
   culture: 'drama-masks',

@@ -10,7 +10,7 @@ import { Sheet } from '@/components/Sheet';
 import { Toggle } from '@/components/Toggle';
 import { Strong } from '@/components/Type';
 import type { Circle } from '@/components/map/types';
-import { amenityIcons, kindIcons } from '@/components/stay/icons';
+import { iconOfAmenity, iconOfKind } from '@/components/stay/icons';
 import { useDebounced } from '@/hooks/useDebounced';
 import { useDisplayCurrency, useFormat } from '@/hooks/useFormat';
 import { PASSING, useRead } from '@/hooks/useOperation';
@@ -78,7 +78,7 @@ export function FilterSheet({ params, circle, onApply, onClose }: FilterSheetPro
         label={t('filters.kind')}
         options={stayKinds}
         labelOf={(kind) => t(`kinds.${kind}`)}
-        iconOf={(kind) => kindIcons[kind]}
+        iconOf={(kind) => iconOfKind[kind]}
         value={decodeChoices(stayKinds, draft.kinds)}
         onChange={(kinds) => change({ kinds: encodeChoices(stayKinds, kinds) })}
       />
@@ -95,7 +95,7 @@ export function FilterSheet({ params, circle, onApply, onClose }: FilterSheetPro
         label={t('stay.amenities')}
         options={listedAmenities}
         labelOf={(name) => t(`amenities.${name}`)}
-        iconOf={(name) => amenityIcons[name]}
+        iconOf={(name) => iconOfAmenity[name]}
         value={decodeChoices(amenities, draft.amenities)}
         onChange={(names) => change({ amenities: encodeChoices(amenities, names) })}
       />

@@ -7,7 +7,7 @@ import { Choice, MultiChoice } from '@/components/Chips';
 import { Stepper } from '@/components/Stepper';
 import { Toggle } from '@/components/Toggle';
 import { Note } from '@/components/Type';
-import { amenityIcons, kindIcons } from '@/components/stay/icons';
+import { iconOfAmenity, iconOfKind } from '@/components/stay/icons';
 import { HourSelect } from './HourSelect';
 import type { StepProps } from './useDraft';
 
@@ -21,7 +21,7 @@ export function KindStep({ draft, edit }: StepProps) {
           label={t('filters.kind')}
           options={stayKinds}
           labelOf={(kind) => t(`kinds.${kind}`)}
-          iconOf={(kind) => kindIcons[kind]}
+          iconOf={(kind) => iconOfKind[kind]}
           value={draft.kind}
           onChange={(kind) => edit({ kind })}
         />
@@ -95,7 +95,7 @@ export function AmenitiesStep({ draft, edit }: StepProps) {
         label={t('stay.amenities')}
         options={amenities}
         labelOf={(name) => t(`amenities.${name}`)}
-        iconOf={(name) => amenityIcons[name]}
+        iconOf={(name) => iconOfAmenity[name]}
         value={draft.amenities}
         onChange={(chosen) => edit({ amenities: chosen })}
       />

@@ -6,8 +6,8 @@ import { Action } from '@/components/Action';
 import { Section } from '@/components/Card';
 import { Choice } from '@/components/Chips';
 import { Field } from '@/components/Field';
-import { tipIcons } from '@/components/stay/icons';
 import { Note } from '@/components/Type';
+import { iconOfTip } from '@/components/stay/icons';
 import { HourSelect } from './HourSelect';
 import type { StepProps } from './useDraft';
 
@@ -69,7 +69,7 @@ export function DescriptionStep({ draft, edit, faultIn }: StepProps) {
             label={t('editor.tipCategory')}
             options={tipCategories}
             labelOf={(name) => t(`tipCategories.${name}`)}
-            iconOf={(name) => tipIcons[name]}
+            iconOf={(name) => iconOfTip[name]}
             value={tip.category}
             onChange={(category) => editTip(index, { category })}
           />
