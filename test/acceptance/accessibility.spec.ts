@@ -8,6 +8,12 @@ import { backstage, consoleUrl, expect, see, tap, test } from './fixtures';
 const CONTROLS =
   'button, input, textarea, [role=button], [role=switch], [role=radio], [role=checkbox], [role=tab]';
 
+// The themes differ in nothing but their colours.
+const rulesByTheme = {
+  dark: { type: 'rule', values: ['color-contrast', 'link-in-text-block'] },
+  light: { type: 'tag', values: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'] },
+};
+
 async function faultsOn(page) {
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
   const faults = await page
@@ -18,7 +24,7 @@ async function faultsOn(page) {
         .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < 44)
         .map((control) => `under 44 points: ${control.ariaLabel ?? control.textContent}`),
     );
-  for (const colorScheme of ['dark', 'light']) {
+  for (const [colorScheme, runOnly] of Object.entries(rulesByTheme)) {
     await page.emulateMedia({ colorScheme });
     await expect(page.getByRole('main').locator('..')).toHaveCSS(
       'background-color',
@@ -26,8 +32,7 @@ async function faultsOn(page) {
     );
     const { violations } = await new AxeBuilder({ page })
       .setLegacyMode()
-      .options({ iframes: false, resultTypes: ['violations'] })
-      .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
+      .options({ iframes: false, resultTypes: ['violations'], runOnly })
       .analyze();
     faults.push(
       ...violations.map(
