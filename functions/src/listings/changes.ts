@@ -4,9 +4,9 @@ import { contentOf, draftOf, type Draft } from '@domain/listings/draft';
 import type { HostListing } from '@domain/listings/listing';
 import { draftSchema } from '@domain/operations/hosting';
 import type { Context } from '../core/context';
-import { read, readExisting } from '../core/store';
+import { read } from '../core/store';
 import { ownDraft } from './drafts';
-import { eraseUnusedPhotos, retirePhotos } from './unusedPhotos';
+import { eraseUnusedPhotos, photosLeftOut, retirePhotos } from './unusedPhotos';
 
 /** Whether publishing would change anything. "80" and "80,00" are one price, and stray spaces do not count. */
 export function hasChanges(draft: Draft, live: HostListing): boolean {
@@ -19,17 +19,9 @@ export async function restoreDraft(ctx: Context, id: string, uid: string): Promi
   const added = await ctx.db.runTransaction(async (tx) => {
     const draft = await ownDraft(ctx, id, uid, tx);
     const live = (await read(ctx.store.hostListings.doc(id), tx)) ?? refuse('not_found');
-    const photos = await readExisting(
-      ctx.store.photos,
-      draft.photos.filter((photoId) => !live.photos.includes(photoId)),
-      tx,
-    );
+    const photos = await photosLeftOut(ctx, id, draft.photos, live.photos, tx);
     tx.update(ctx.store.drafts.doc(id), { draft: draftOf(live) });
-    return retirePhotos(
-      ctx,
-      tx,
-      photos.filter((photo) => photo.listingId === id),
-    );
+    return retirePhotos(ctx, tx, photos);
   });
   await eraseUnusedPhotos(ctx, id, added);
 }

@@ -5,12 +5,12 @@ import { draftSchema } from '@domain/operations/hosting';
 import { admit, type Member } from '../core/callers';
 import { stamp, type Context } from '../core/context';
 import { attempt } from '../core/failures';
-import { readAll, readExisting } from '../core/store';
+import { readAll } from '../core/store';
 import { refreshIndex } from '../search/upkeep';
 import { ownDraft } from './drafts';
 import { writeListing } from './lifecycle';
 import { areaFor, checkCountry, timeZoneAt } from './location';
-import { eraseUnusedPhotos, retirePhotos } from './unusedPhotos';
+import { eraseUnusedPhotos, photosLeftOut, retirePhotos } from './unusedPhotos';
 
 function tidied(typed: Draft): Draft {
   const { data, error } = draftSchema.safeParse(typed);
@@ -35,11 +35,7 @@ export async function publish(
       draft.photos.map((photoId) => photos.doc(photoId)),
       tx,
     );
-    const dropped = await readExisting(
-      photos,
-      before?.photos.filter((photoId) => !draft.photos.includes(photoId)) ?? [],
-      tx,
-    );
+    const dropped = await photosLeftOut(ctx, id, before?.photos ?? [], draft.photos, tx);
     admit(standing, epoch);
     if (before?.status === 'removed') refuse('not_found');
     if (before?.takenDown) refuse('listing_taken_down');
@@ -65,11 +61,7 @@ export async function publish(
     for (const photo of pictures)
       if (photo && !photo.isPublic) tx.update(photos.doc(photo.id), { isPublic: true, checkAt: null });
     if (!host?.pledgedAt) tx.update(users.doc(uid), { isHost: true, pledgedAt: stamp(ctx) });
-    return retirePhotos(
-      ctx,
-      tx,
-      dropped.filter((photo) => photo.listingId === id),
-    );
+    return retirePhotos(ctx, tx, dropped);
   });
   await refreshIndex(ctx, id);
   if (formerPhotos.length) await attempt('erasing photos', () => eraseUnusedPhotos(ctx, id, formerPhotos));

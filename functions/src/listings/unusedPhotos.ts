@@ -10,6 +10,18 @@ const CHECK_AGAIN_AFTER = 7 * DAY;
 export const photosOf = (ctx: Context, listingId: string) =>
   ctx.store.photos.where('listingId', '==', listingId);
 
+/** Those of `photoIds` that are the listing's own and not among `shown`. A draft can name anyone's photo. */
+export async function photosLeftOut(
+  ctx: Context,
+  listingId: string,
+  photoIds: string[],
+  shown: string[],
+  tx?: Transaction,
+): Promise<Photo[]> {
+  const leftOut = photoIds.filter((id) => !shown.includes(id));
+  return (await readExisting(ctx.store.photos, leftOut, tx)).filter((photo) => photo.listingId === listingId);
+}
+
 /** Leaves photos that a listing no longer shows to the sweep, in case erasing them is cut short. Gives their ids. */
 export function retirePhotos(ctx: Context, tx: Transaction, photos: Photo[]): string[] {
   for (const { id } of photos) tx.update(ctx.store.photos.doc(id), { isPublic: false, checkAt: stamp(ctx) });
@@ -26,16 +38,10 @@ export async function eraseUnusedPhotos(
     ctx.store.drafts.doc(listingId),
     ctx.store.hostListings.doc(listingId),
   ]);
-  const shown = new Set([...(stored?.draft.photos ?? []), ...(live?.photos ?? [])]);
-  const unused = await readExisting(
-    ctx.store.photos,
-    photoIds.filter((id) => !shown.has(id)),
-  );
-  await erasePhotos(
-    ctx,
-    unused.filter((photo) => photo.listingId === listingId).map(({ id }) => id),
-  );
-  return photoIds.filter((id) => shown.has(id));
+  const shown = [...(stored?.draft.photos ?? []), ...(live?.photos ?? [])];
+  const unused = (await photosLeftOut(ctx, listingId, photoIds, shown)).map(({ id }) => id);
+  await erasePhotos(ctx, unused);
+  return photoIds.filter((id) => shown.includes(id));
 }
 
 /** A photo is watched until it is published, since the app may drop it from a draft and never get to say so. */

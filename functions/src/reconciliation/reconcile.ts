@@ -17,13 +17,12 @@ const pausedRef = (ctx: Context) => ctx.store.reconciliations.doc('paused');
 const pausedRound = (ctx: Context) => read(pausedRef(ctx)) as Promise<Round | undefined>;
 
 async function run(ctx: Context, from: Round) {
-  const known = from.total;
   const deadline = later(ctx.now(), TIME_FOR_A_RUN);
   const round = await advance(ctx, from, () => ctx.now() >= deadline);
   const { unfinished, ...result } = round;
   if (Object.keys(unfinished).length) await pausedRef(ctx).set(round);
   else await ctx.db.batch().set(latestReconciliation(ctx), result).delete(pausedRef(ctx)).commit();
-  if (result.total > known)
+  if (result.total > from.total)
     write({ severity: 'ERROR', message: 'The books do not agree', findings: result.total });
   return { findings: result.total };
 }
